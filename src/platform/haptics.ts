@@ -1,0 +1,3 @@
+export interface Haptics {
+  triggerSelection(): void;
+}

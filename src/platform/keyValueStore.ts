@@ -1,0 +1,7 @@
+/** Persistent string storage. `setMany` and `removeMany` are atomic. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
