@@ -15,6 +15,7 @@ import patterns from './locales/en/patterns.json';
 import plugins from './locales/en/plugins.json';
 import quickStatus from './locales/en/quickStatus.json';
 import recovery from './locales/en/recovery.json';
+import system from './locales/en/system.json';
 import timer from './locales/en/timer.json';
 
 export const englishResources = {
@@ -35,5 +36,6 @@ export const englishResources = {
   plugins,
   quickStatus,
   recovery,
+  system,
   timer,
 };
