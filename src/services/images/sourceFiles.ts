@@ -1,0 +1,30 @@
+import { noop } from 'es-toolkit/function';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileStore } from '../../platform/fileStore';
+
+export const SOURCE_FILE_PREFIX = 'source-';
+export const TEMPORARY_FILE_PREFIX = 'temporary-';
+
+const HASH_LENGTH = 32;
+
+/** Stores an image atomically under a name derived from its content, and returns that name. */
+export async function storeSourceFile(
+  fileStore: FileStore,
+  base64: string,
+  extension: 'png' | 'gif',
+): Promise<string> {
+  const temporaryName = `${TEMPORARY_FILE_PREFIX}${createUuid()}`;
+  try {
+    await fileStore.writeFile(temporaryName, base64);
+    const hash = await fileStore.getHash(temporaryName);
+    const fileName = `${SOURCE_FILE_PREFIX}${hash.slice(0, HASH_LENGTH)}.${extension}`;
+    // Replacing a file is not atomic on iOS, and other designs may already use this one.
+    if ((await fileStore.getSize(fileName)) === null) {
+      await fileStore.renameFile(temporaryName, fileName);
+    }
+    return fileName;
+  } finally {
+    await fileStore.deleteFile(temporaryName).catch(noop);
+  }
+}
