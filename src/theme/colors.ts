@@ -91,7 +91,6 @@ export const darkPageGradient: readonly GradientStop[] = [
 export const hardwareColors = {
   bezelHighlight: '#2A3340',
   bezel: '#0B0E13',
-  bezelEdge: 'rgba(255,255,255,0.12)',
   screen: '#05070A',
   onScreen: '#FFFFFF',
   unlitLed: '#2A313C',

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius } from '../../theme/metrics';
+
+interface ColorDotProps {
+  color: string;
+  size?: number;
+  testID?: string;
+}
+
+/** Decorative. Its border keeps white and black visible on any surface. */
+export function ColorDot({ color, size = 26, testID }: ColorDotProps): ReactElement {
+  return (
+    <View
+      testID={testID}
+      style={[useStyles().dot, { width: size, height: size, backgroundColor: color }]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dot: { borderWidth: 1, borderColor: colors.swatchBorder, borderRadius: radius.pill },
+}));

@@ -1,0 +1,15 @@
+import { bounceFrames, fadeFrames, holdFrames, scrollTape, wipeFrames } from '../stepBuilders';
+
+export const runningSteps = {
+  comet: fadeFrames(130, scrollTape('.ccCW.....')),
+  scanner: fadeFrames(
+    150,
+    bounceFrames(['Rr.....', 'rRr....', '.rRr...', '..rRr..', '...rRr.', '....rRr', '.....rR']),
+  ),
+  'theatre-chase': holdFrames(220, scrollTape('A..A..A..')),
+  'green-runner': holdFrames(180, scrollTape('GG.....')),
+  'violet-runner': holdFrames(180, scrollTape('....VVv').reverse()),
+  collide: fadeFrames(220, ['P.....C', '.P...C.', '..P.C..', '...W...', '.wWWWw.', '.']),
+  'loading-bar': holdFrames(260, [...wipeFrames('B', '.'), '.']),
+  ripple: fadeFrames(260, ['..tTt..', '.tTtTt.', 'tTt.tTt', 'Tt...tT', 't..t..t']),
+};
