@@ -5,6 +5,7 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from '../../test/browser/support/chromium';
 import { resolveProjectPath } from '../projectPaths';
 import { type IconTarget, listIconTargets } from './iconTargets';
 
@@ -21,7 +22,7 @@ async function renderIcon(page: Page, { svg, sizePx, isOpaque }: IconTarget): Pr
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const target of listIconTargets()) {

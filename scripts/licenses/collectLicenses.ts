@@ -1,9 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import { uniqBy } from 'es-toolkit/array';
 
 import { dependencies } from '../../package.json';
-import { resolveProjectPath } from '../projectPaths';
+import { listProjectDirectory, readProjectFile } from '../projectPaths';
 import { getPackageName, listPackageDirectories } from '../releaseBundle';
 
 export interface LicenseEntry {
@@ -23,17 +21,13 @@ export function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
-function readProjectFile(...segments: string[]): string {
-  return readFileSync(resolveProjectPath(...segments), 'utf8');
-}
-
 function readPackageLicense(packageDirectory: string): LicenseEntry {
   const name = getPackageName(packageDirectory);
   const { license } = JSON.parse(readProjectFile(packageDirectory, 'package.json'));
   if (typeof license !== 'string') {
     throw new Error(`${packageDirectory}/package.json has no "license" string.`);
   }
-  const text = readdirSync(resolveProjectPath(packageDirectory))
+  const text = listProjectDirectory(packageDirectory)
     .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
     .map(fileName => unwrapParagraphs(readProjectFile(packageDirectory, fileName)))
     .join('\n\n');
