@@ -52,7 +52,7 @@
   min-height: 44px;
 }
 
-.card :is(button, select, input:not([type='checkbox'], [type='range'])) {
+.card :where(button, select, input:not([type='checkbox'], [type='range'])) {
   box-sizing: border-box;
   min-width: 0;
   min-height: 34px;

@@ -6,12 +6,12 @@ import type { StoredFile } from './display/fileStorage';
 import type { DisplaySeed } from './display/simulatedDisplay';
 import { createLandscapePng, NIGHT_COLORS, SUNSET_COLORS } from './sample-files/landscapePng';
 import { createOnAirGif } from './sample-files/onAirGif';
-import { TEST_DEVICE_IDS } from './testDevices';
+import { TEST_DEVICE_IDS, TEST_FIRMWARE_VERSIONS } from './testDevices';
 
 const STORAGE_TOTAL_BYTES = 8 * 1024 * 1024;
 const FONTS_FILE_BYTES = 1_200_000;
 const NEARLY_FULL_FREE_BYTES = 512;
-const LATEST_FIRMWARE = '1.10.0';
+const { outdated: OUTDATED_FIRMWARE, latest: LATEST_FIRMWARE } = TEST_FIRMWARE_VERSIONS;
 const BRIGHTNESS = { ledBrightness: 70, screenBrightness: 80 };
 
 function createSolidLedState(h: number, s: number): LedState {
@@ -74,7 +74,7 @@ export function createDisplaySeeds(): DisplaySeed[] {
     {
       deviceId: TEST_DEVICE_IDS.firmwareUpdate,
       serial: 'GS-2311-00094',
-      versions: { firmware: '1.9.2', latestFirmware: LATEST_FIRMWARE },
+      versions: { firmware: OUTDATED_FIRMWARE, latestFirmware: LATEST_FIRMWARE },
       storageTotal: STORAGE_TOTAL_BYTES,
       files: files.firmwareUpdate,
       output: {

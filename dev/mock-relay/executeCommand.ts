@@ -5,6 +5,7 @@ import {
   type CommandType,
 } from '../../src/contracts/commands';
 import { CommandError } from './commandError';
+import { describeFile } from './display/fileStorage';
 import type { SimulatedDisplay } from './display/simulatedDisplay';
 import { commandTypeSchema } from './faults';
 import { parsePayload } from './parsePayload';
@@ -42,10 +43,7 @@ const COMMAND_HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   deleteFile: (display, { name }) => display.deleteFile(name),
   listFiles(display) {
     const { storageUsed, storageTotal } = display.getState();
-    const files = display
-      .getFiles()
-      .map(({ name, kind, bytes }) => ({ name, kind, sizeBytes: bytes.length }));
-    return { files, storageUsed, storageTotal };
+    return { files: display.getFiles().map(describeFile), storageUsed, storageTotal };
   },
   timerPhase(display, payload) {
     if (payload.phase !== 'idle') {

@@ -10,3 +10,5 @@ export const TEST_DEVICES = [
   { deviceId: TEST_DEVICE_IDS.nearlyFull, label: 'Storage nearly full' },
   { deviceId: TEST_DEVICE_IDS.firmwareUpdate, label: 'Firmware update' },
 ];
+
+export const TEST_FIRMWARE_VERSIONS = { outdated: '1.9.2', latest: '1.10.0' };

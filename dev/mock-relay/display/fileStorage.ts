@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
-import type { FileKind } from '../../../src/contracts/commands';
+import type { FileKind, StorageFile } from '../../../src/contracts/commands';
 import { CommandError } from '../commandError';
 
 export interface StoredFile {
@@ -18,6 +18,10 @@ export interface FileStorage {
   assertFileFits(name: string, sizeBytes: number): void;
   writeFile(file: StoredFile): void;
   deleteFile(name: string): void;
+}
+
+export function describeFile({ name, kind, bytes }: StoredFile): StorageFile {
+  return { name, kind, sizeBytes: bytes.length };
 }
 
 export function createFileStorage(initialFiles: StoredFile[], initialTotal: number): FileStorage {

@@ -7,6 +7,8 @@ const EXPECTED_CONSOLE_MESSAGES = [
   /^WebSocket connection to 'ws:\/\/127\.0\.0\.1:\d+\/' failed/,
   // React Navigation passes this prop, which only react-native-web deprecates.
   /^props\.pointerEvents is deprecated/,
+  // The bottom sheet's browser build logs this for each text input in a sheet.
+  /could not find scrollable ref/,
 ];
 
 function isLocalUrl(url: string): boolean {

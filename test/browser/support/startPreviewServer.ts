@@ -7,7 +7,7 @@ export default async function startPreviewServer(): Promise<(() => Promise<void>
   }
   const { createServer } = await import('vite');
   const server = await createServer({
-    configFile: path.join(__dirname, '../../../dev/preview/vite.config.mjs'),
+    configFile: path.join(__dirname, '../../../dev/preview/vite.config.mts'),
     logLevel: 'warn',
     server: { host: '127.0.0.1', port: 0, hmr: false, watch: null },
   });

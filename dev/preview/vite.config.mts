@@ -1,5 +1,5 @@
 import { transformAsync } from '@babel/core';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 /** Libraries publish their browser builds as `.web.*` files. The app itself has none. */
 const EXTENSIONS = [
@@ -21,11 +21,11 @@ const WORKLET_LIBRARY_PATTERN =
 const WORKLET_USAGE_PATTERN = /worklet|useAnimated|useDerivedValue|useFrameCallback|Gesture\./;
 
 /** Reanimated reads each worklet's captured values from metadata that its Babel plugin adds. */
-const workletsPlugin = {
+const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'pre',
   async transform(code, id) {
-    const [filename] = id.split('?');
+    const [filename = id] = id.split('?');
     const isCandidate = APP_SOURCE_PATTERN.test(filename) || WORKLET_LIBRARY_PATTERN.test(filename);
     if (!isCandidate || !WORKLET_USAGE_PATTERN.test(code)) {
       return null;
@@ -38,7 +38,7 @@ const workletsPlugin = {
       parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
       plugins: ['react-native-worklets/plugin'],
     });
-    return { code: result.code, map: result.map };
+    return { code: result?.code ?? code, map: result?.map };
   },
 };
 
