@@ -1,0 +1,129 @@
+import { Mutex } from 'es-toolkit/promise';
+import mitt, { type Emitter } from 'mitt';
+import { v4 as createUuid } from 'uuid';
+
+import type { KeyValueStore } from '../../platform/keyValueStore';
+import {
+  formatRecordKey,
+  parseRecord,
+  parseRecordKey,
+  serializeRecord,
+  type RecordAddress,
+  type RecordType,
+} from './recordType';
+
+export interface StoredRecord<Value> extends RecordAddress {
+  value: Value;
+}
+
+export interface ReadResult<Value> {
+  records: StoredRecord<Value>[];
+  /** Unreadable records stay in storage, and so must every file that they may reference. */
+  hasUnreadableRecords: boolean;
+}
+
+export type RecordStoreEvents = {
+  unreadableRecord: { key: string };
+  writeFailed: undefined;
+};
+
+/** Operations run in call order. Writes resolve to false, and emit `writeFailed`, on failure. */
+export interface RecordStore {
+  events: Emitter<RecordStoreEvents>;
+  /** Reads one device's records of `type`, or every device's. Rejects when storage cannot be read. */
+  readRecords<Value>(type: RecordType<Value>, deviceId?: string): Promise<ReadResult<Value>>;
+  writeRecord<Value>(
+    type: RecordType<Value>,
+    address: RecordAddress,
+    value: Value,
+  ): Promise<boolean>;
+  removeRecord(type: RecordType<unknown>, address: RecordAddress): Promise<boolean>;
+  removeDeviceRecords(deviceId: string): Promise<boolean>;
+}
+
+export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
+  const events = mitt<RecordStoreEvents>();
+  const mutex = new Mutex();
+  const unreadableTexts = new Map<string, string>();
+
+  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    await mutex.acquire();
+    try {
+      return await operation();
+    } finally {
+      mutex.release();
+    }
+  }
+
+  async function runWrite(operation: () => Promise<void>): Promise<boolean> {
+    try {
+      await runExclusively(operation);
+      return true;
+    } catch {
+      events.emit('writeFailed');
+      return false;
+    }
+  }
+
+  async function findKeys(filter: { typeName?: string; deviceId?: string }): Promise<string[]> {
+    return (await keyValueStore.getAllKeys()).filter(key => {
+      const { typeName, deviceId } = parseRecordKey(key);
+      return (
+        typeName === (filter.typeName ?? typeName) && deviceId === (filter.deviceId ?? deviceId)
+      );
+    });
+  }
+
+  async function readRecords<Value>(
+    type: RecordType<Value>,
+    deviceId?: string,
+  ): Promise<ReadResult<Value>> {
+    const keys = await findKeys({ typeName: type.name, deviceId });
+    const texts = keys.length > 0 ? await keyValueStore.getMany(keys) : {};
+    const result: ReadResult<Value> = { records: [], hasUnreadableRecords: false };
+    for (const key of keys) {
+      const text = texts[key] ?? '';
+      const record = parseRecord(type, text);
+      if (record === null) {
+        result.hasUnreadableRecords = true;
+        unreadableTexts.set(key, text);
+        events.emit('unreadableRecord', { key });
+      } else {
+        const address = parseRecordKey(key);
+        result.records.push({ deviceId: address.deviceId, recordId: address.recordId, ...record });
+      }
+    }
+    return result;
+  }
+
+  /** An unreadable record at `key` moves to a new key of the same type in the same transaction. */
+  async function writeText(key: string, text: string): Promise<void> {
+    const unreadableText = unreadableTexts.get(key);
+    await keyValueStore.setMany(
+      unreadableText === undefined
+        ? { [key]: text }
+        : { [key]: text, [`${key}/unreadable-${createUuid()}`]: unreadableText },
+    );
+    unreadableTexts.delete(key);
+  }
+
+  async function removeKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) {
+      await keyValueStore.removeMany(keys);
+      keys.forEach(key => unreadableTexts.delete(key));
+    }
+  }
+
+  return {
+    events,
+    readRecords: (type, deviceId) => runExclusively(() => readRecords(type, deviceId)),
+    writeRecord: (type, address, value) =>
+      runWrite(() => writeText(formatRecordKey(type.name, address), serializeRecord(type, value))),
+    removeRecord: (type, address) =>
+      runWrite(() => {
+        const key = formatRecordKey(type.name, address);
+        return removeKeys(unreadableTexts.has(key) ? [] : [key]);
+      }),
+    removeDeviceRecords: deviceId => runWrite(async () => removeKeys(await findKeys({ deviceId }))),
+  };
+}
