@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isCommandFailure, type CommandState } from '../../domain/commandResult';
+import { useCanSend } from '../../hooks/useAvailability';
+import { useDescribeFailure } from '../../hooks/useDescribeFailure';
+import { InlineStatus } from '../InlineStatus';
+
+interface CommandStatusProps {
+  deviceId: string;
+  command: CommandState;
+  /** Without it, an acked command shows nothing. */
+  successMessage?: string;
+  onRetry: () => void;
+}
+
+export function CommandStatus({
+  deviceId,
+  command,
+  successMessage,
+  onRetry,
+}: CommandStatusProps): ReactElement {
+  const { t } = useTranslation('commands');
+  const describeFailure = useDescribeFailure();
+  const canSend = useCanSend(deviceId);
+
+  if (isCommandFailure(command)) {
+    return (
+      <InlineStatus
+        status="error"
+        message={describeFailure(command)}
+        onRetry={onRetry}
+        isRetryDisabled={!canSend}
+      />
+    );
+  }
+  if (command.status === 'pending') {
+    return <InlineStatus status="pending" message={t('pending')} />;
+  }
+  return command.status === 'acked' && successMessage && canSend ? (
+    <InlineStatus status="success" message={successMessage} />
+  ) : (
+    <InlineStatus status="idle" />
+  );
+}

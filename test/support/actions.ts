@@ -1,0 +1,12 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the button, presses it, and flushes the promises that its handler starts. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function typeText(label: string | RegExp, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
