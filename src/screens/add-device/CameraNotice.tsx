@@ -1,0 +1,42 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDependencies } from '../../hooks/useDependencies';
+import type { CameraProblem } from './useCamera';
+
+export function CameraNotice({ problem }: { problem: CameraProblem }): ReactElement {
+  const { t } = useTranslation('pairing');
+  const { systemSettings } = useDependencies();
+  const title = t(`camera.${problem}.title`);
+  useAnnouncement(title);
+
+  return (
+    <Card isPadded={false}>
+      <Row
+        icon={CameraOff}
+        iconTone="amber"
+        title={title}
+        subtitle={t(`camera.${problem}.message`)}
+      />
+      {problem === 'denied' && (
+        <Button
+          variant="link"
+          label={t('camera.openSettings')}
+          onPress={systemSettings.openAppSettings}
+          style={styles.link}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the label with the row's text.
+  link: { alignSelf: 'flex-start', marginLeft: 50, marginTop: -14 },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Field } from '../../components/Field';
+import { formatDeviceIdEdit } from '../../domain/deviceId';
+
+interface DeviceIdFieldProps {
+  value: string;
+  error: string | null;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function DeviceIdField({
+  value,
+  error,
+  onChangeText,
+  onSubmit,
+}: DeviceIdFieldProps): ReactElement {
+  const { t } = useTranslation('pairing');
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  // The selection is controlled for one commit only, so that the user can still move the cursor.
+  useEffect(() => setSelection(undefined), [selection]);
+
+  function handleChangeText(editedText: string): void {
+    const { text, cursorIndex } = formatDeviceIdEdit(value, editedText);
+    if (cursorIndex < text.length) {
+      setSelection({ start: cursorIndex, end: cursorIndex });
+    }
+    onChangeText(text);
+  }
+
+  return (
+    <Field
+      isMono
+      isLarge
+      label={t('deviceId')}
+      placeholder={t('deviceIdPlaceholder')}
+      hint={t('deviceIdHint')}
+      value={value}
+      error={error}
+      selection={selection}
+      onChangeText={handleChangeText}
+      onSubmitEditing={onSubmit}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      // These keyboards have no composing text, which would conflict with the inserted dashes.
+      keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
+      returnKeyType="done"
+    />
+  );
+}
