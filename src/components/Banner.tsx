@@ -38,7 +38,7 @@ export function Banner({
   useAnnouncement(title);
 
   const actionButton = action && (
-    <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+    <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
       <AppText variant="label" tone={tone} style={styles.actionLabel}>
         {action.label}
       </AppText>

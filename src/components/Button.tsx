@@ -20,7 +20,6 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = variant === 'link',
-  onPress,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -31,7 +30,6 @@ export function Button({
   return (
     <Touchable
       {...touchableProps}
-      onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compact, variantStyles[variant], style]}
     >
       {isBusy && <Spinner tone={tone} />}

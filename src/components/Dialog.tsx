@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -34,6 +34,7 @@ interface DialogProps extends DialogContent {
 }
 
 const MAX_INLINE_LABEL_LENGTH = 10;
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: durationsMs.fast };
 
 export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement | null {
   return isOpen ? (
@@ -69,9 +70,8 @@ function DialogPanel({
       <Animated.View
         role="dialog"
         aria-label={title}
-        entering={FadeIn.duration(durationsMs.fast)}
         exiting={FadeOut.duration(durationsMs.fast)}
-        style={[styles.panel, margins]}
+        style={[styles.panel, margins, FADE_IN]}
       >
         <ScrollView
           alwaysBounceVertical={false}

@@ -23,7 +23,6 @@ export function IconButton({
   variant = 'card',
   size = sizes.touchTarget,
   isRound = false,
-  onPress,
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
@@ -32,11 +31,7 @@ export function IconButton({
   const shape = { width: size, height: size, borderRadius: isRound ? size / 2 : radius.control };
 
   return (
-    <Touchable
-      {...touchableProps}
-      onPress={() => onPress()}
-      style={[styles.button, shape, variantStyles[variant], style]}
-    >
+    <Touchable {...touchableProps} style={[styles.button, shape, variantStyles[variant], style]}>
       {touchableProps.isBusy ? (
         <Spinner tone={tone} />
       ) : (

@@ -9,9 +9,10 @@ import {
 
 import { DISABLED_OPACITY } from '../theme/metrics';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
   /** The accessible name. */
   label: string;
+  onPress?: () => void;
   isDisabled?: boolean;
   /** Ignores presses like `isDisabled`, but keeps full opacity. */
   isBusy?: boolean;
@@ -23,6 +24,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled
 /** The base of every tappable control: role, name, state and press feedback. */
 export function Touchable({
   label,
+  onPress,
   role = 'button',
   isDisabled = false,
   isBusy = false,
@@ -36,6 +38,9 @@ export function Touchable({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      onPress={() => {
+        onPress?.();
+      }}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
     />

@@ -6,7 +6,7 @@ export const pulseSteps = {
   'calm-green': fadeFrames(1800, ['G', 'g']),
   'deep-focus': fadeFrames(3000, ['B', 'b']),
   'amber-glow': fadeFrames(1200, ['A', 'a']),
-  'on-air': fadeFrames(1400, ['R', '.']),
+  'on-air': fadeFrames(1400, ['R', '..rRr..']),
   bloom: fadeFrames(600, ['pPPPPPp', '.pPPPp.', '...p...', '.pPPPp.']),
   'box-breathing': [
     ...holdFrames(4000, ['T']),
