@@ -1,0 +1,104 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '../../components/dialogs/useDialogs';
+import { useToast } from '../../components/toast/useToast';
+import { getStatusLedState, type QuickStatus } from '../../domain/designs/quickStatus';
+import type { SendRequest, SendResult } from '../../domain/designs/sendState';
+import { useTimerGuard } from '../timer/useTimerGuard';
+import { useAppRuntime } from '../useAppRuntime';
+import { useFormatTime } from '../useFormatTime';
+import { useSendFeedback } from './useSendFeedback';
+
+export interface DeviceSendResult {
+  deviceId: string;
+  result: SendResult;
+}
+
+/** `untilTime` is in milliseconds since the Unix epoch. No promise rejects. */
+export interface SendActions {
+  sendDesign(designId: string): Promise<SendResult>;
+  sendQuickStatus(status: QuickStatus, untilTime?: number): Promise<SendResult>;
+  /** Shows no toast or storage dialog: the caller presents the results. */
+  sendQuickStatusToDevices(
+    deviceIds: readonly string[],
+    status: QuickStatus,
+    untilTime?: number,
+  ): Promise<DeviceSendResult[]>;
+  retrySend(): Promise<SendResult>;
+}
+
+const CANCELLED: SendResult = { status: 'cancelled' };
+
+/** Sends after asking about a running timer. Pair it with `SendProgressCard`. */
+export function useSendDesign(deviceId: string): SendActions {
+  const { t } = useTranslation(['apply', 'timer']);
+  const { designs, devices, timer } = useAppRuntime();
+  const guardTimer = useTimerGuard(deviceId);
+  const presentResult = useSendFeedback(deviceId);
+  const formatTime = useFormatTime();
+  const { confirm } = useDialogs();
+  const { showError } = useToast();
+
+  return useMemo(() => {
+    const { sendContent, retrySend } = designs.sender;
+
+    async function runSend(send: () => Promise<SendResult>): Promise<SendResult> {
+      return (await guardTimer()) ? presentResult(await send()) : CANCELLED;
+    }
+
+    function createRequest(status: QuickStatus, untilTime?: number): SendRequest {
+      return {
+        contentId: status.id,
+        ledState: getStatusLedState(status),
+        untilText:
+          untilTime === undefined ? undefined : t('until', { time: formatTime(untilTime) }),
+      };
+    }
+
+    /** Unlike `guardTimer`, names the device, which need not be the one on screen. */
+    function guardNamedTimer(id: string): Promise<boolean> {
+      const device = devices.store.getState().devices[id]?.nickname;
+      return timer.guardChange(id, {
+        confirmStop: () =>
+          confirm({
+            title: t('timer:guard.title'),
+            message: t('timerRunningOn', { device }),
+            confirmLabel: t('timer:guard.confirm'),
+            cancelLabel: t('timer:guard.cancel'),
+            icon: Timer,
+          }),
+        reportFailure: () => showError(t('timer:guard.failed')),
+      });
+    }
+
+    return {
+      sendDesign: contentId => runSend(() => sendContent(deviceId, { contentId })),
+      sendQuickStatus: (status, untilTime) =>
+        runSend(() => sendContent(deviceId, createRequest(status, untilTime))),
+      retrySend: () => runSend(() => retrySend(deviceId)),
+      async sendQuickStatusToDevices(deviceIds, status, untilTime) {
+        const request = createRequest(status, untilTime);
+        const sends: Promise<DeviceSendResult>[] = [];
+        // The questions come one after another, but the sends overlap.
+        for (const id of deviceIds) {
+          const send = (await guardNamedTimer(id)) ? sendContent(id, request) : CANCELLED;
+          sends.push(Promise.resolve(send).then(result => ({ deviceId: id, result })));
+        }
+        return Promise.all(sends);
+      },
+    };
+  }, [
+    confirm,
+    designs,
+    deviceId,
+    devices,
+    formatTime,
+    guardTimer,
+    presentResult,
+    showError,
+    t,
+    timer,
+  ]);
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Replace from 'lucide-react-native/icons/replace';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '../../components/dialogs/useDialogs';
+import { useToast } from '../../components/toast/useToast';
+import type { Reductions } from '../../domain/designs/cachedImage';
+import type { SendFailure, SendResult } from '../../domain/designs/sendState';
+import { useAppRuntime } from '../useAppRuntime';
+import { useDescribeSendFailure } from './useDescribeSendFailure';
+
+function getSuccessKey({ colors, frameRate }: Reductions): 'shown' | 'both' | keyof Reductions {
+  if (colors) {
+    return frameRate ? 'both' : 'colors';
+  }
+  return frameRate ? 'frameRate' : 'shown';
+}
+
+/**
+ * Returns a function that tells the user the result of a send, and resolves to the final result:
+ * accepting the offer to replace the previous revision sends again. Other failures are shown by
+ * `SendProgressCard`.
+ */
+export function useSendFeedback(deviceId: string): (result: SendResult) => Promise<SendResult> {
+  const { t } = useTranslation('apply');
+  const { sender } = useAppRuntime().designs;
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  const { showSuccess } = useToast();
+  const describeFailure = useDescribeSendFailure();
+
+  return useCallback(
+    firstResult => {
+      async function offerStorage(failure: SendFailure): Promise<void> {
+        const isAccepted = await confirm({
+          title: t('storageDialog.title'),
+          message: describeFailure(failure),
+          confirmLabel: t('storageDialog.confirm'),
+          icon: HardDrive,
+          tone: 'amber',
+        });
+        if (isAccepted) {
+          navigation.navigate('DeviceSettings', { deviceId });
+        }
+      }
+
+      async function offerReplacement(failure: SendFailure): Promise<SendResult> {
+        const isAccepted = await confirm({
+          title: t('replaceDialog.title'),
+          message: describeFailure(failure),
+          confirmLabel: t('replaceDialog.confirm'),
+          icon: Replace,
+          tone: 'amber',
+        });
+        if (isAccepted) {
+          return presentResult(await sender.retrySend(deviceId, { replacesPrevious: true }));
+        }
+        sender.cancelSend(deviceId);
+        return { status: 'cancelled' };
+      }
+
+      async function presentResult(result: SendResult): Promise<SendResult> {
+        if (result.status === 'shown') {
+          showSuccess(t(`success.${getSuccessKey(result.reductions)}`, { name: result.name }));
+        } else if (result.status === 'failed' && result.failure.type === 'storageFull') {
+          await offerStorage(result.failure);
+        } else if (result.status === 'failed' && result.failure.type === 'replacementRequired') {
+          return offerReplacement(result.failure);
+        }
+        return result;
+      }
+
+      return presentResult(firstResult);
+    },
+    [confirm, describeFailure, deviceId, navigation, sender, showSuccess, t],
+  );
+}

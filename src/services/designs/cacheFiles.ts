@@ -1,0 +1,38 @@
+import { noop } from 'es-toolkit/function';
+import { v4 as createUuid } from 'uuid';
+
+import { getFileExtension, type FileContent } from '../../domain/designs/deviceFileName';
+import type { FileStore } from '../../platform/fileStore';
+import { TEMPORARY_FILE_PREFIX } from '../images/sourceFiles';
+
+export const CACHE_FILE_PREFIX = 'cache-';
+
+const HASH_LENGTH = 32;
+
+/** Passes `operation` an unused file name, and deletes whatever it leaves under that name. */
+export async function withTemporaryFile<Result>(
+  fileStore: FileStore,
+  operation: (temporaryName: string) => Promise<Result>,
+): Promise<Result> {
+  const temporaryName = `${TEMPORARY_FILE_PREFIX}${createUuid()}`;
+  try {
+    return await operation(temporaryName);
+  } finally {
+    await fileStore.deleteFile(temporaryName).catch(noop);
+  }
+}
+
+/** Names a complete file by its content, so that a URI never shows a stale decoded image. */
+export async function moveToCache(
+  fileStore: FileStore,
+  temporaryName: string,
+  kind: FileContent['kind'],
+): Promise<{ fileName: string; contentHash: string }> {
+  const contentHash = (await fileStore.getHash(temporaryName)).slice(0, HASH_LENGTH);
+  const fileName = `${CACHE_FILE_PREFIX}${contentHash}.${getFileExtension(kind)}`;
+  // Replacing a file is not atomic on iOS, and a preview may be reading this one.
+  if ((await fileStore.getSize(fileName)) === null) {
+    await fileStore.renameFile(temporaryName, fileName);
+  }
+  return { fileName, contentHash };
+}

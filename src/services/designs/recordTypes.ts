@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { downloadSchema, outputSchema } from '../../domain/designs/cachedImage';
+import { designSchema } from '../../domain/designs/design';
+import { draftSchema } from '../../domain/designs/draft';
+import { pinnedStatusSchema } from '../../domain/designs/quickStatus';
+import { sentFileSchema } from '../../domain/designs/sentFile';
+import type { RecordType } from '../storage/recordType';
+
+function defineRecordType<Value>(name: string, schema: z.ZodType<Value>): RecordType<Value> {
+  return { name, schemaVersion: 1, schema };
+}
+
+// One record per design ID.
+export const designRecordType = defineRecordType('design', designSchema);
+
+// One record per device.
+export const draftRecordType = defineRecordType('draft', draftSchema);
+export const pinnedStatusesRecordType = defineRecordType(
+  'pinnedStatuses',
+  z.array(pinnedStatusSchema),
+);
+export const outputsRecordType = defineRecordType('outputs', z.array(outputSchema));
+export const downloadsRecordType = defineRecordType('downloads', z.array(downloadSchema));
+export const sentFilesRecordType = defineRecordType('sentFiles', z.array(sentFileSchema));

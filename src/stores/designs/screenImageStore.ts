@@ -1,0 +1,119 @@
+import { noop } from 'es-toolkit/function';
+import { Mutex } from 'es-toolkit/promise';
+
+import {
+  limitCache,
+  type CachedImage,
+  type CacheLimits,
+  type Download,
+} from '../../domain/designs/cachedImage';
+import { isNameOfContent } from '../../domain/designs/deviceFileName';
+import {
+  downloadScreenImage,
+  hashFirstChunk,
+  requestChunk,
+} from '../../services/designs/downloadScreenImage';
+import type { FileCollector } from '../../services/designs/fileCollector';
+import type { AppCore } from '../core/appCore';
+import type { DesignLists } from './designLists';
+
+const DOWNLOAD_LIMITS: CacheLimits = { maxCount: 20, maxSizeBytes: 16 * 1024 * 1024 };
+
+/** The phone's copies of the files on each display. */
+export interface ScreenImageStore {
+  loadImages(deviceId: string): Promise<void>;
+  /** Calls `listener` whenever the result of `findImage` may have changed. */
+  subscribe(listener: () => void): () => void;
+  /** Undefined until the cache has been loaded; null when it has no copy. */
+  findImage(deviceId: string, deviceFileName: string): CachedImage | null | undefined;
+  /** Downloads the displayed file, unless the cached copy is current. Never rejects. */
+  refreshImage(deviceId: string, deviceFileName: string): Promise<void>;
+}
+
+export function createScreenImageStore(
+  { dependencies: { fileStore }, deviceFiles, sendCommand }: AppCore,
+  { outputs, downloads }: DesignLists,
+  collector: FileCollector,
+): ScreenImageStore {
+  // Several previews can show one device, and the first of them downloads for all.
+  const mutexesByDevice = new Map<string, Mutex>();
+
+  async function loadImages(deviceId: string): Promise<void> {
+    await Promise.all([outputs.loadItems(deviceId), downloads.loadItems(deviceId)]);
+  }
+
+  /** An output's name contains its hash, so only another size shows that it was replaced. */
+  function findOutput(deviceId: string, name: string): CachedImage | undefined {
+    const listedFile = deviceFiles.getListing(deviceId)?.files.find(file => file.name === name);
+    return outputs
+      .getItems(deviceId)
+      .find(
+        output =>
+          isNameOfContent(name, output) &&
+          output.sizeBytes === (listedFile?.sizeBytes ?? output.sizeBytes),
+      );
+  }
+
+  const findDownload = (deviceId: string, name: string): Download | undefined =>
+    downloads.getItems(deviceId).find(download => download.deviceFileName === name);
+
+  async function isIntact(image: CachedImage | undefined): Promise<boolean> {
+    return image !== undefined && (await fileStore.getSize(image.fileName)) === image.sizeBytes;
+  }
+
+  async function downloadIfChanged(deviceId: string, deviceFileName: string): Promise<void> {
+    await loadImages(deviceId);
+    const output = findOutput(deviceId, deviceFileName);
+    if (await isIntact(output)) {
+      return;
+    }
+    await outputs.updateItems(deviceId, items => items.filter(item => item !== output));
+
+    const options = { deviceId, deviceFileName, fileStore, sendCommand };
+    const firstChunk = await requestChunk(options, 0);
+    if (firstChunk === null) {
+      return;
+    }
+    const cached = findDownload(deviceId, deviceFileName);
+    const isCurrent =
+      cached?.sizeBytes === firstChunk.sizeBytes &&
+      cached.firstChunkHash === hashFirstChunk(firstChunk);
+    if (isCurrent && (await isIntact(cached))) {
+      return;
+    }
+    // The cached copy is out of date even when this download fails.
+    await collector.protectFiles(async () => {
+      const image = await downloadScreenImage(options, firstChunk);
+      await downloads.updateItems(deviceId, items => {
+        const others = items.filter(item => item !== cached);
+        return limitCache(image === null ? others : [image, ...others], DOWNLOAD_LIMITS);
+      });
+    });
+    collector.requestCollection();
+  }
+
+  return {
+    loadImages,
+    subscribe(listener) {
+      const unsubscribers = [outputs, downloads, deviceFiles].map(({ store }) =>
+        store.subscribe(listener),
+      );
+      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    },
+    findImage(deviceId, name) {
+      const isLoaded = [outputs, downloads].every(
+        ({ store }) => deviceId in store.getState().lists,
+      );
+      const image = findOutput(deviceId, name) ?? findDownload(deviceId, name);
+      return image ?? (isLoaded ? null : undefined);
+    },
+    async refreshImage(deviceId, deviceFileName) {
+      const mutex = mutexesByDevice.get(deviceId) ?? new Mutex();
+      mutexesByDevice.set(deviceId, mutex);
+      await mutex.acquire();
+      // After a failed write the preview shows its placeholder, and the next refresh tries again.
+      await downloadIfChanged(deviceId, deviceFileName).catch(noop);
+      mutex.release();
+    },
+  };
+}

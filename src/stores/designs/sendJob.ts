@@ -1,0 +1,13 @@
+import type { SendRequest, SendStage } from '../../domain/designs/sendState';
+import type { Content } from '../../services/designs/templateContent';
+
+/** One attempt to display `content` on one device. */
+export interface SendJob {
+  deviceId: string;
+  request: SendRequest;
+  content: Content;
+  /** Aborted on Cancel, by a newer send, and when the device is removed. */
+  signal: AbortSignal;
+  /** `fraction` covers the whole job, from 0 to 1. Omitted, it stays as it is. */
+  reportProgress(stage: SendStage, fraction?: number): void;
+}
