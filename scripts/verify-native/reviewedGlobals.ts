@@ -20,6 +20,9 @@ export const REVIEWED_GLOBALS: Record<string, string[]> = {
   // Only the `relativetime` and `list` formats, which no string uses, and `dir()`, inside a `try`.
   i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.RelativeTimeFormat'],
 
+  // The first is guarded by `typeof`. The second runs only when `cloneDeep` copies an Error.
+  'es-toolkit': ['SharedArrayBuffer', 'structuredClone'],
+
   // Only the web implementation and the Jest utilities.
   'react-native-reanimated': [
     'HTMLElement',
