@@ -10,7 +10,14 @@ export function PluginScreenContent({ deviceId }: { deviceId: string }): ReactEl
   const { t } = useTranslation('plugins');
   const reported = useReportedPlugin(deviceId);
   if (!reported?.settings) {
-    return <IconFace background="graphite" icon={Puzzle} title={t('face.unknown')} />;
+    return (
+      <IconFace
+        background="graphite"
+        icon={Puzzle}
+        title={t('face.unknown')}
+        caption={t('face.noPreview')}
+      />
+    );
   }
   const { plugin, settings, pluginData } = reported;
   return <plugin.Face settings={settings} pluginData={pluginData} />;

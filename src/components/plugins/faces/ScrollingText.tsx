@@ -53,6 +53,7 @@ export function ScrollingText({ text, pixelsPerSecond }: ScrollingTextProps): Re
   return (
     <View style={styles.track}>
       <Animated.View
+        testID="scrolling-text"
         onLayout={event => setTextWidth(event.nativeEvent.layout.width)}
         style={[isReversed ? styles.reversedRow : styles.row, scrollStyle]}
       >
