@@ -23,6 +23,8 @@ interface SheetProps {
 
 /** Keeps a strip of backdrop visible above the tallest sheet. */
 const TOP_CLEARANCE = 24;
+/** Only a vertical drag moves the sheet, so sliders and horizontal lists inside it keep theirs. */
+const DRAG_THRESHOLDS: [number, number] = [-10, 10];
 
 /** A bottom sheet as tall as its content. The content is mounted only while the sheet is open. */
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
@@ -66,6 +68,8 @@ function SheetPanel({
           accessibilityLabel={null}
           enablePanDownToClose
           enableContentPanningGesture={isContentDraggable}
+          activeOffsetY={DRAG_THRESHOLDS}
+          failOffsetX={DRAG_THRESHOLDS}
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           topInset={insets.top + TOP_CLEARANCE}
