@@ -112,6 +112,10 @@ module.exports = {
       rules: { 'no-bitwise': 'off' },
     },
     {
+      files: ['*.mts'],
+      parser: '@typescript-eslint/parser',
+    },
+    {
       files: ['test/**/*.js'],
       env: { jest: true, node: true },
     },

@@ -18,6 +18,8 @@ const IGNORED_MESSAGE_PATTERNS = [
   /not wrapped in act\(/,
   // @react-navigation/stack 7 uses it for its transitions.
   /InteractionManager has been deprecated/,
+  // The bottom sheet asks for a native handle, which the test renderer lacks.
+  /Couldn't find the scrollable node handle id/,
 ];
 
 const consoleMessages = [];
