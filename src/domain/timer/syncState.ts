@@ -46,6 +46,7 @@ export function getCurrentRun(
   return advanceRun(last(candidates), time);
 }
 
+/** Only a report drops old candidates: until then, any of them can be the display's run. */
 function selectCandidate(candidates: TimerRun[], run: TimerRun): TimerRun[] {
   return last(candidates) === run
     ? candidates
@@ -56,10 +57,15 @@ function selectCandidate(candidates: TimerRun[], run: TimerRun): TimerRun[] {
 export function applyRequest(state: SyncState, request: TimerRequest): SyncState {
   return {
     ...state,
-    candidates: selectCandidate(state.candidates, request.run),
+    candidates: [...state.candidates, request.run],
     pendingRequest: request,
     failedRequest: request.action === 'renew' ? state.failedRequest : null,
   };
+}
+
+/** A run replaces whatever the display had, but `idle` ends only the run with its `runId`. */
+function isReplacedBy(earlier: TimerRun, run: TimerRun): boolean {
+  return run.status !== 'idle' || earlier.runId === run.runId;
 }
 
 function settleCandidates(
@@ -68,7 +74,8 @@ function settleCandidates(
   result: CommandResult,
 ): TimerRun[] {
   if (result.status === 'acked') {
-    return candidates.slice(Math.max(0, candidates.indexOf(run)));
+    const ackedIndex = candidates.indexOf(run);
+    return candidates.filter((other, index) => index >= ackedIndex || !isReplacedBy(other, run));
   }
   const mayHaveExecuted = result.status === 'timedOut' || result.reason === 'disconnected';
   return mayHaveExecuted ? candidates : without(candidates, run);

@@ -132,7 +132,9 @@ export function createTimerStore(core: AppCore): TimerStore {
       alerts.start();
     },
     sendControl,
-    retry: deviceId => void sessions.get(deviceId)?.retry(),
+    retry(deviceId) {
+      void sessions.get(deviceId)?.retry();
+    },
     async updateConfig(deviceId, changes) {
       const previous = getTimer(deviceId).config;
       const config = { ...previous, ...changes };
