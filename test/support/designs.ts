@@ -1,0 +1,127 @@
+import { createHash } from 'node:crypto';
+
+import { PNG } from 'pngjs';
+
+import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
+import type { Design, ImageElement, Scene, TextElement } from '../../src/domain/designs/design';
+import { upsertDesign } from '../../src/domain/designs/designList';
+import type { SendRequest, SendResult } from '../../src/domain/designs/sendState';
+import { designRecordType } from '../../src/services/designs/recordTypes';
+import { storeSourceFile } from '../../src/services/images/sourceFiles';
+import { createRecordStore } from '../../src/services/storage/recordStore';
+import type { FakeDependencies } from '../fakes/fakeDependencies';
+import type { Harness } from './harness';
+import { startRuntime, type RuntimeHarness } from './startRuntime';
+
+export const DEVICE_ID = TEST_DEVICE_IDS.normal;
+
+const CENTER = { x: 120, y: 140, scale: 1, rotation: 0, z: 0 };
+
+export function createScene(color: string, elements: Scene['elements'] = []): Scene {
+  return { background: { type: 'color', color }, elements };
+}
+
+export function createTextElement(fields: Partial<TextElement> = {}): TextElement {
+  const text = { text: 'Hello', fontSize: 32, fontWeight: 'heavy', color: '#FFFFFF' } as const;
+  return { ...CENTER, ...text, id: 'text', kind: 'text', ...fields };
+}
+
+/** Stores `bytes` as a source file and returns an element that shows it. */
+export async function storeImageElement(
+  { fileStore }: FakeDependencies,
+  bytes: Buffer,
+  fields: Partial<ImageElement> = {},
+): Promise<ImageElement> {
+  const isGif = bytes.toString('latin1', 0, 3) === 'GIF';
+  const fileName = await storeSourceFile(
+    fileStore,
+    bytes.toString('base64'),
+    isGif ? 'gif' : 'png',
+  );
+  const kind = isGif ? 'gif' : 'image';
+  return { ...CENTER, id: fileName, kind, fileName, width: 40, height: 40, ...fields };
+}
+
+/** A full-screen image that does not compress: about 200 KB, or seven chunks. */
+export function createNoisePng(seed: number = 1): Buffer {
+  const png = new PNG({ width: 240, height: 280 });
+  const noise = createHash('shake128', { outputLength: png.data.length })
+    .update(`${seed}`)
+    .digest();
+  png.data.set(noise.map((value, index) => (index % 4 === 3 ? 0xff : value)));
+  return PNG.sync.write(png, { filterType: 0 });
+}
+
+export async function createLargeScene(
+  dependencies: FakeDependencies,
+  seed?: number,
+): Promise<Scene> {
+  const size = { width: 240, height: 280 };
+  return createScene('#000000', [
+    await storeImageElement(dependencies, createNoisePng(seed), size),
+  ]);
+}
+
+/** Stores a design as an earlier launch would have. */
+export async function storeDesign(
+  { clock, keyValueStore }: FakeDependencies,
+  name: string,
+  scene: Scene,
+  deviceId: string = DEVICE_ID,
+): Promise<Design> {
+  const id = name.toLowerCase().replace(/\W+/g, '-');
+  const design = upsertDesign([], { id, deviceId, name, scene }, clock.getTime())[0]!;
+  const address = { deviceId, recordId: id };
+  await createRecordStore(keyValueStore).writeRecord(designRecordType, address, design);
+  return design;
+}
+
+/** Starts the runtime and lists each device's files, as Home does. */
+export async function startWithListing(
+  pairedDeviceIds: string[] = [DEVICE_ID],
+): Promise<RuntimeHarness> {
+  const app = await startRuntime({ pairedDeviceIds });
+  await Promise.all(pairedDeviceIds.map(app.runtime.deviceFiles.refreshFiles));
+  return app;
+}
+
+export async function saveDesign(
+  app: RuntimeHarness,
+  scene: Scene,
+  { designId = null, name = 'Deep work' }: { designId?: string | null; name?: string } = {},
+): Promise<Design> {
+  const design = await app.runtime.designs.library.saveDesign(DEVICE_ID, { designId, name, scene });
+  if (design === null) {
+    throw new Error(`Design "${name}" could not be saved.`);
+  }
+  return design;
+}
+
+/** Sends, then waits for the commands that follow the result. */
+export async function sendContent(
+  app: RuntimeHarness,
+  contentId: string,
+  fields: Partial<SendRequest> = {},
+): Promise<SendResult> {
+  const result = await app.runtime.designs.sender.sendContent(DEVICE_ID, { contentId, ...fields });
+  await app.settle();
+  return result;
+}
+
+export function listLocalFiles({ dependencies }: Harness, prefix: string = ''): string[] {
+  return [...dependencies.fileStore.files.keys()].filter(name => name.startsWith(prefix));
+}
+
+export function listDeviceFiles({ relay }: Harness, prefix: string): string[] {
+  const names = relay
+    .getDisplay(DEVICE_ID)
+    .getFiles()
+    .map(file => file.name);
+  return names.filter(name => name.startsWith(prefix));
+}
+
+export async function setFreeStorage(app: Harness, freeBytes: number): Promise<void> {
+  const display = app.relay.getDisplay(DEVICE_ID);
+  display.setStorageTotal(display.getState().storageUsed + freeBytes);
+  await app.settle();
+}
