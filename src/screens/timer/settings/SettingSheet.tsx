@@ -68,7 +68,9 @@ export function SettingSheet(props: SettingSheetProps): ReactElement {
     <Sheet
       isOpen
       title={phase === null ? t('settings.longEvery') : t(`settings.phase.${phase}`)}
-      onClose={requestClose}
+      onClose={() => {
+        void requestClose();
+      }}
     >
       <NumberField
         setting={setting}
