@@ -1,0 +1,72 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Field } from '../../../components/Field';
+import { MAX_TEXT_LENGTH, type TextElement } from '../../../domain/designs/design';
+import { countCharacters } from '../../../domain/text';
+import type { EditorSession } from '../../../stores/editor/editorSession';
+import { sizes } from '../../../theme/metrics';
+import { MAX_FONT_SCALE, typography } from '../../../theme/typography';
+import { panelStyles } from './panelStyles';
+
+interface TextFieldProps {
+  session: EditorSession;
+  element: TextElement;
+  /** Lets the field grow with its text. */
+  isExpanded: boolean;
+}
+
+/** Inside the frame's border. */
+const INPUT_HEIGHT = sizes.input - 2;
+const EXPANDED_INPUT_HEIGHT = 84;
+/** The counter appears only as the text nears its limit. */
+const COUNTER_THRESHOLD = MAX_TEXT_LENGTH * 0.8;
+
+export function TextField({ session, element, isExpanded }: TextFieldProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const inputRef = useRef<TextInput>(null);
+  const focusRequestCount = useStore(session.store, state => state.focusRequestCount);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { id: elementId, text } = element;
+
+  useEffect(() => {
+    if (focusRequestCount > 0) {
+      inputRef.current?.focus();
+    }
+  }, [focusRequestCount]);
+
+  // A multi-line input aligns its text to the top on iOS, so padding centres the first two lines.
+  const textHeight = typography.body.lineHeight * fontScale * (text.includes('\n') ? 2 : 1);
+  const padding = Math.max((INPUT_HEIGHT - textHeight) / 2, 3);
+
+  return (
+    <Field
+      ref={inputRef}
+      label={t('text.label')}
+      isLabelHidden
+      placeholder={t('text.placeholder')}
+      value={text}
+      multiline
+      maxLength={MAX_TEXT_LENGTH}
+      isCounterHidden={countCharacters(text) < COUNTER_THRESHOLD}
+      selectTextOnFocus={text === t('text.initial')}
+      onChangeText={value =>
+        session.dispatch({ type: 'editText', elementId, changes: { text: value } })
+      }
+      onBlur={() => session.dispatch({ type: 'endEditGroup' })}
+      containerStyle={panelStyles.fill}
+      style={[
+        styles.input,
+        isExpanded && styles.expanded,
+        { paddingTop: padding, paddingBottom: padding },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: INPUT_HEIGHT, maxHeight: INPUT_HEIGHT },
+  expanded: { maxHeight: EXPANDED_INPUT_HEIGHT },
+});
