@@ -13,7 +13,7 @@ export type RouteParams = {
   Leds: DeviceParams;
   DesignLibrary: DeviceParams;
   /** With no optional parameter, the editor starts a blank design. */
-  Editor: DeviceParams & { designId?: string; templateId?: StatusIconName };
+  Editor: DeviceParams & { designId?: string; templateId?: StatusIconName; resumesDraft?: boolean };
   Timer: DeviceParams;
   Plugins: DeviceParams;
   DeviceSettings: DeviceParams;

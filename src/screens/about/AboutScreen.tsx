@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import packageManifest from '../../../package.json';
 import { AppText } from '../../components/AppText';
 import { DisplayIllustration } from '../../components/device/DisplayIllustration';
 import { Header } from '../../components/Header';
@@ -16,6 +15,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { APP_VERSION } from '../../config/appVersion';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 
@@ -36,7 +36,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         </View>
         <AppText variant="subtitle">{t('appName')}</AppText>
         <AppText variant="caption" tone="secondary">
-          {t('version', { version: packageManifest.version })}
+          {t('version', { version: APP_VERSION })}
         </AppText>
       </View>
       <SectionTitle title={t('privacy.title')} />

@@ -38,5 +38,5 @@ export function CameraNotice({ problem }: { problem: CameraProblem }): ReactElem
 
 const styles = StyleSheet.create({
   // Aligns the label with the row's text.
-  link: { alignSelf: 'flex-start', marginLeft: 50, marginTop: -14 },
+  link: { alignSelf: 'flex-start', marginLeft: 62, marginTop: -14 },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DeviceFileThumbnail } from '../../components/designs/DeviceFileThumbnail';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -87,6 +88,7 @@ export function FileRow({ deviceId, file: { name, sizeBytes } }: FileRowProps): 
 
   return (
     <Row
+      leading={<DeviceFileThumbnail deviceId={deviceId} fileName={name} />}
       title={name}
       subtitle={failureMessage ?? (isDisplayed ? t('storage.onDisplay', { size }) : size)}
       subtitleTone={failureMessage ? 'red' : 'secondary'}

@@ -66,7 +66,7 @@ export function StorageSection({ deviceId, onRefresh }: StorageSectionProps): Re
     <>
       <SectionTitle title={t('storage.title')} trailing={refreshButton} />
       <RowGroup>
-        {usage && <StorageSummary usage={usage} files={files} />}
+        {usage && <StorageSummary usage={usage} files={listing?.files ?? null} />}
         {listStatus && <View style={styles.status}>{listStatus}</View>}
         {page.items.map(file => (
           <FileRow key={file.name} deviceId={deviceId} file={file} />
@@ -78,6 +78,6 @@ export function StorageSection({ deviceId, onRefresh }: StorageSectionProps): Re
 }
 
 const styles = StyleSheet.create({
-  refresh: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  refresh: { marginVertical: -spacing.md },
   status: { paddingHorizontal: 14, paddingVertical: spacing.sm },
 });

@@ -16,7 +16,8 @@ const FILE_KINDS = ['gif', 'image', 'other'] as const;
 
 interface StorageSummaryProps {
   usage: StorageUsage;
-  files: readonly StorageFile[];
+  /** Null until the device has listed its files. */
+  files: readonly StorageFile[] | null;
 }
 
 export function StorageSummary({ usage, files }: StorageSummaryProps): ReactElement {
@@ -24,7 +25,7 @@ export function StorageSummary({ usage, files }: StorageSummaryProps): ReactElem
   const styles = useStyles();
   const formatBytes = useFormatBytes();
   const { usedBytes, totalBytes, summary } = usage;
-  const bytesByKind = getUsedBytesByKind(files, usedBytes);
+  const bytesByKind = getUsedBytesByKind(files ?? [], usedBytes);
   const freeBytes = Math.max(0, totalBytes - usedBytes);
   const getFraction = (sizeBytes: number): number => sizeBytes / Math.max(1, totalBytes);
 
@@ -58,16 +59,18 @@ export function StorageSummary({ usage, files }: StorageSummaryProps): ReactElem
           />
         ))}
       </View>
-      <View style={styles.legend}>
-        {FILE_KINDS.map(kind => (
-          <View key={kind} style={styles.legendItem}>
-            <ColorDot color={fileKindColors[kind]} size={8} />
-            <AppText variant="caption" tone="secondary">
-              {t(`storage.kind.${kind}`, { size: formatBytes(bytesByKind[kind]) })}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {files !== null && (
+        <View style={styles.legend}>
+          {FILE_KINDS.map(kind => (
+            <View key={kind} style={styles.legendItem}>
+              <ColorDot color={fileKindColors[kind]} size={8} />
+              <AppText variant="caption" tone="secondary">
+                {t(`storage.kind.${kind}`, { size: formatBytes(bytesByKind[kind]) })}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ function getSideTransform(frontWidth: number, direction: -1 | 1): ViewStyle {
 
 /** Three displays in a fan, which shrink on short screens. */
 export function WelcomeHero(): ReactElement {
-  const frontWidth = Math.min(MAX_FRONT_WIDTH, useWindowDimensions().height * 0.18);
+  const frontWidth = Math.min(MAX_FRONT_WIDTH, useWindowDimensions().height * 0.165);
   const sideWidth = frontWidth * SIDE_SCALE;
 
   return (

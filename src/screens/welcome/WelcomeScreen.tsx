@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} contentStyle={styles.content}>
       <WelcomeHero />
       <View style={styles.help}>
         <IconButton
@@ -55,6 +55,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for the card's shadow, which the scroll view would otherwise cut off.
+  content: { paddingBottom: spacing.xl },
   help: { position: 'absolute', top: 0, right: spacing.page },
   introduction: { gap: spacing.sm },
 });
