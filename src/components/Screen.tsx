@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useRevealFocusedInput } from '../hooks/useRevealFocusedInput';
+import { useScrollEdges } from '../hooks/useScrollEdges';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -47,7 +48,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = providedScrollRef ?? ownScrollRef;
-  const handleScroll = useRevealFocusedInput(scrollRef);
+  const { hasContentAbove, hasContentBelow, getOffset, scrollViewProps } = useScrollEdges();
+  useRevealFocusedInput(scrollRef, getOffset);
   // With large text, a pinned banner would leave no room for the body.
   const isBannerScrolling = useIsLargeText() && isScrollable;
 
@@ -84,8 +86,12 @@ export function Screen({
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            onScroll={handleScroll}
-            scrollEventThrottle={32}
+            {...scrollViewProps}
+            style={[
+              styles.scroll,
+              hasContentAbove && styles.topEdge,
+              hasContentBelow && Boolean(footer) && styles.bottomEdge,
+            ]}
             contentContainerStyle={styles.scrollContent}
           >
             {isBannerScrolling && bannerSlot}
@@ -105,6 +111,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   header: { paddingHorizontal: spacing.page, paddingTop: spacing.sm, paddingBottom: spacing.md },
   banner: { paddingHorizontal: spacing.page },
+  // A line marks each edge at which content is clipped.
+  scroll: {
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderTopColor: colors.transparent,
+    borderBottomColor: colors.transparent,
+  },
+  topEdge: { borderTopColor: colors.divider },
+  bottomEdge: { borderBottomColor: colors.divider },
   scrollContent: { flexGrow: 1 },
   body: {
     flexGrow: 1,

@@ -70,13 +70,13 @@ export function Slider({
     onDragEnd?.(Math.round(finalValue));
   }
 
-  // A native slider that is disabled during a drag reports no end of that drag.
-  const cancelDrag = useEffectEvent(() => dragValue !== null && endDrag(dragValue));
-  useEffect(() => {
-    if (isDisabled) {
-      cancelDrag();
+  // A native slider that is disabled or unmounted during a drag reports no end of that drag.
+  const cancelDrag = useEffectEvent(() => {
+    if (dragValue !== null) {
+      endDrag(dragValue);
     }
-  }, [isDisabled]);
+  });
+  useEffect(() => () => cancelDrag(), [isDisabled]);
 
   const adjustableProps = getAdjustableProps({
     label,

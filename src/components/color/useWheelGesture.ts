@@ -1,5 +1,5 @@
 import { throttle } from 'es-toolkit/function';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, type GestureType } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -41,6 +41,14 @@ export function useWheelGesture(
       color.set({ h, s, v });
     }
   }, [color, h, s, v, isDragging]);
+
+  // A gesture that is unmounted during a drag reports no end of that drag.
+  const cancelDrag = useEffectEvent(() => {
+    if (isDragging) {
+      props.onDragEnd?.();
+    }
+  });
+  useEffect(() => () => cancelDrag(), []);
 
   const gesture = useMemo(() => {
     const throttledChange = throttle(

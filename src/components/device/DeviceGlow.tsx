@@ -16,7 +16,7 @@ interface DeviceGlowProps {
   borderRadius: number;
 }
 
-const MAX_GLOW_ALPHA = 0.36;
+const MAX_GLOW_ALPHA = 0.34;
 const GLOW_TRANSITION = {
   transitionProperty: 'boxShadow',
   transitionDuration: durationsMs.normal,
@@ -43,7 +43,7 @@ export function DeviceGlow({
 }: DeviceGlowProps): ReactElement {
   const ledColors = steps[0]?.colors ?? [];
   const offset = Math.round(deviceWidth * 0.04);
-  const blurAndSpread = `${Math.round(deviceWidth * 0.26)}px ${Math.round(deviceWidth * 0.03)}px`;
+  const blurAndSpread = `${Math.round(deviceWidth * 0.4)}px ${Math.round(deviceWidth * 0.05)}px`;
   const leftShadow = `${-offset}px 0px ${blurAndSpread} ${getGlowColor(ledColors, brightness)}`;
   const rightShadow = `${offset}px 0px ${blurAndSpread} ${getGlowColor(
     [...ledColors].reverse(),

@@ -26,6 +26,8 @@ interface LedProps {
 }
 
 const LED_INDEXES = range(LED_COUNT);
+/** As a fraction of the pitch. It covers the edge of a disc that pixel rounding has shifted. */
+const MASK_BLEED = 0.08;
 
 /**
  * Seven LEDs for a bezel-coloured background. Each is one animated disc under a static mask that
@@ -70,29 +72,40 @@ function Led({ colors, index, pitch, isSolid }: LedProps): ReactElement {
 const LedMask = memo(function LedMaskView({ pitch }: { pitch: number }): ReactElement {
   const gradientId = useId();
   const { bezel, onScreen } = hardwareColors;
+  const maskWidth = LED_COUNT + 2 * MASK_BLEED;
+  const maskHeight = 1 + 2 * MASK_BLEED;
   return (
     <Svg
-      width={pitch * LED_COUNT}
-      height={pitch}
-      viewBox={`0 0 ${LED_COUNT} 1`}
-      style={StyleSheet.absoluteFill}
+      width={pitch * maskWidth}
+      height={pitch * maskHeight}
+      viewBox={`${-MASK_BLEED} ${-MASK_BLEED} ${maskWidth} ${maskHeight}`}
+      style={[styles.mask, { margin: -pitch * MASK_BLEED }]}
     >
       <Defs>
-        <RadialGradient id={gradientId}>
+        <RadialGradient id={gradientId} r={`${50 / maskHeight}%`}>
           <Stop offset={0} stopColor={onScreen} stopOpacity={0.2} />
-          <Stop offset={0.48} stopColor={onScreen} stopOpacity={0.14} />
-          <Stop offset={0.54} stopColor={bezel} stopOpacity={0.6} />
-          <Stop offset={0.72} stopColor={bezel} stopOpacity={0.86} />
+          <Stop offset={0.46} stopColor={onScreen} stopOpacity={0.14} />
+          <Stop offset={0.5} stopColor={onScreen} stopOpacity={0} />
+          <Stop offset={0.51} stopColor={bezel} stopOpacity={0.35} />
+          <Stop offset={0.6} stopColor={bezel} stopOpacity={0.64} />
+          <Stop offset={0.76} stopColor={bezel} stopOpacity={0.86} />
           <Stop offset={0.94} stopColor={bezel} />
         </RadialGradient>
       </Defs>
       {LED_INDEXES.map(index => (
-        <Circle key={index} cx={index + 0.5} cy={0.5} r={0.5} fill={`url(#${gradientId})`} />
+        <Circle
+          key={index}
+          cx={index + 0.5}
+          cy={0.5}
+          r={0.5 + MASK_BLEED}
+          fill={`url(#${gradientId})`}
+        />
       ))}
     </Svg>
   );
 });
 
 const styles = StyleSheet.create({
+  mask: { position: 'absolute', top: 0, left: 0 },
   discs: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
 });
