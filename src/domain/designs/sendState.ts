@@ -1,5 +1,6 @@
 import type { LedState } from '../../contracts/deviceState';
-import type { CommandFailure } from '../commandResult';
+import type { ErrorCode } from '../../contracts/frames';
+import { getErrorCode, type CommandFailure } from '../commandResult';
 import type { Reductions } from './cachedImage';
 
 export interface SendRequest {
@@ -43,3 +44,7 @@ export type SendResult =
   | { status: 'shown'; name: string; reductions: Reductions }
   | { status: 'cancelled' }
   | { status: 'failed'; failure: SendFailure };
+
+export function getSendErrorCode(failure: SendFailure): ErrorCode | null {
+  return failure.type === 'command' ? getErrorCode(failure.failure) : null;
+}

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import type { AppEvents } from '../../stores/core/appServices';
 import { useAppRuntime } from '../useAppRuntime';
-import { useAvailability } from '../useAvailability';
+import { useCanSend } from '../useAvailability';
 import { useDeviceState } from '../useDeviceState';
 
 /**
@@ -14,32 +15,36 @@ export function useScreenImageRefresh(
   isMissing: boolean,
 ): boolean {
   const { designs, events } = useAppRuntime();
-  const isOnline = useAvailability(deviceId) === 'online';
+  const canSend = useCanSend(deviceId);
   const storageUsed = useDeviceState(deviceId, state => state.storageUsed);
-  const [resyncCount, setResyncCount] = useState(0);
   const [checkedFileName, setCheckedFileName] = useState<string | null>(null);
 
+  const refreshImage = useCallback(() => {
+    if (canSend) {
+      void designs.screenImages
+        .refreshImage(deviceId, fileName)
+        .then(() => setCheckedFileName(fileName));
+    }
+  }, [canSend, designs, deviceId, fileName]);
+
+  useEffect(refreshImage, [refreshImage, storageUsed]);
+
+  // Deleting the displayed design removes its output from the cache.
   useEffect(() => {
-    function handleState(event: { deviceId: string; isResync: boolean }): void {
+    if (isMissing) {
+      refreshImage();
+    }
+  }, [isMissing, refreshImage]);
+
+  useEffect(() => {
+    function handleState(event: AppEvents['stateReceived']): void {
       if (event.deviceId === deviceId && event.isResync) {
-        setResyncCount(count => count + 1);
+        refreshImage();
       }
     }
     events.on('stateReceived', handleState);
     return () => events.off('stateReceived', handleState);
-  }, [deviceId, events]);
+  }, [deviceId, events, refreshImage]);
 
-  useEffect(() => {
-    let isCurrent = isOnline;
-    if (isOnline) {
-      void designs.screenImages
-        .refreshImage(deviceId, fileName)
-        .then(() => isCurrent && setCheckedFileName(fileName));
-    }
-    return () => {
-      isCurrent = false;
-    };
-  }, [designs, deviceId, fileName, isMissing, isOnline, resyncCount, storageUsed]);
-
-  return isOnline && checkedFileName !== fileName;
+  return canSend && checkedFileName !== fileName;
 }

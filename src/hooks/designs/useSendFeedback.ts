@@ -7,7 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { useToast } from '../../components/toast/useToast';
 import type { Reductions } from '../../domain/designs/cachedImage';
-import type { SendFailure, SendResult } from '../../domain/designs/sendState';
+import {
+  getSendErrorCode,
+  type SendFailure,
+  type SendResult,
+} from '../../domain/designs/sendState';
 import { useAppRuntime } from '../useAppRuntime';
 import { useDescribeSendFailure } from './useDescribeSendFailure';
 
@@ -64,10 +68,16 @@ export function useSendFeedback(deviceId: string): (result: SendResult) => Promi
       async function presentResult(result: SendResult): Promise<SendResult> {
         if (result.status === 'shown') {
           showSuccess(t(`success.${getSuccessKey(result.reductions)}`, { name: result.name }));
-        } else if (result.status === 'failed' && result.failure.type === 'storageFull') {
-          await offerStorage(result.failure);
-        } else if (result.status === 'failed' && result.failure.type === 'replacementRequired') {
-          return offerReplacement(result.failure);
+        }
+        if (result.status !== 'failed') {
+          return result;
+        }
+        const { failure } = result;
+        if (failure.type === 'replacementRequired') {
+          return offerReplacement(failure);
+        }
+        if (failure.type === 'storageFull' || getSendErrorCode(failure) === 'storageFull') {
+          await offerStorage(failure);
         }
         return result;
       }

@@ -1,5 +1,4 @@
 import { noop } from 'es-toolkit/function';
-import { Mutex } from 'es-toolkit/promise';
 
 import {
   limitCache,
@@ -19,6 +18,12 @@ import type { DesignLists } from './designLists';
 
 const DOWNLOAD_LIMITS: CacheLimits = { maxCount: 20, maxSizeBytes: 16 * 1024 * 1024 };
 
+interface Refresh {
+  deviceFileName: string;
+  hasStarted: boolean;
+  completion: Promise<void>;
+}
+
 /** The phone's copies of the files on each display. */
 export interface ScreenImageStore {
   loadImages(deviceId: string): Promise<void>;
@@ -35,8 +40,8 @@ export function createScreenImageStore(
   { outputs, downloads }: DesignLists,
   collector: FileCollector,
 ): ScreenImageStore {
-  // Several previews can show one device, and the first of them downloads for all.
-  const mutexesByDevice = new Map<string, Mutex>();
+  // One device's refreshes run in turn, and previews that ask at the same time share one.
+  const latestRefreshes = new Map<string, Refresh>();
 
   async function loadImages(deviceId: string): Promise<void> {
     await Promise.all([outputs.loadItems(deviceId), downloads.loadItems(deviceId)]);
@@ -81,9 +86,9 @@ export function createScreenImageStore(
     if (isCurrent && (await isIntact(cached))) {
       return;
     }
-    // The cached copy is out of date even when this download fails.
     await collector.protectFiles(async () => {
       const image = await downloadScreenImage(options, firstChunk);
+      // The cached copy is out of date even when the download has failed.
       await downloads.updateItems(deviceId, items => {
         const others = items.filter(item => item !== cached);
         return limitCache(image === null ? others : [image, ...others], DOWNLOAD_LIMITS);
@@ -107,13 +112,22 @@ export function createScreenImageStore(
       const image = findOutput(deviceId, name) ?? findDownload(deviceId, name);
       return image ?? (isLoaded ? null : undefined);
     },
-    async refreshImage(deviceId, deviceFileName) {
-      const mutex = mutexesByDevice.get(deviceId) ?? new Mutex();
-      mutexesByDevice.set(deviceId, mutex);
-      await mutex.acquire();
-      // After a failed write the preview shows its placeholder, and the next refresh tries again.
-      await downloadIfChanged(deviceId, deviceFileName).catch(noop);
-      mutex.release();
+    refreshImage(deviceId, deviceFileName) {
+      const latest = latestRefreshes.get(deviceId);
+      if (latest?.deviceFileName === deviceFileName && !latest.hasStarted) {
+        return latest.completion;
+      }
+      const refresh: Refresh = {
+        deviceFileName,
+        hasStarted: false,
+        completion: Promise.resolve(latest?.completion).then(() => {
+          refresh.hasStarted = true;
+          // After a failed write the preview shows its placeholder until the next refresh.
+          return downloadIfChanged(deviceId, deviceFileName).catch(noop);
+        }),
+      };
+      latestRefreshes.set(deviceId, refresh);
+      return refresh.completion;
     },
   };
 }

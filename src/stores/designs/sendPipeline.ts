@@ -1,7 +1,11 @@
-import { getErrorCode, isCommandFailure } from '../../domain/commandResult';
+import { isCommandFailure } from '../../domain/commandResult';
 import type { Output } from '../../domain/designs/cachedImage';
 import { formatDeviceFileName } from '../../domain/designs/deviceFileName';
-import type { SendFailure, SendResult } from '../../domain/designs/sendState';
+import {
+  getSendErrorCode,
+  type SendFailure,
+  type SendResult,
+} from '../../domain/designs/sendState';
 import { getOwnerId, type SentFile } from '../../domain/designs/sentFile';
 import { SourceImageError } from '../../rendering/errors';
 import type { FileCollector } from '../../services/designs/fileCollector';
@@ -11,7 +15,7 @@ import type { OutputCache } from './outputCache';
 import type { SendJob } from './sendJob';
 import type { SentFileStore } from './sentFileStore';
 
-/** The part of the progress bar that rendering fills, when it reports progress. */
+/** The part of the progress bar that rendering fills, unless the output is cached. */
 const RENDER_SHARE = 0.4;
 
 const CANCELLED: SendResult = { status: 'cancelled' };
@@ -91,7 +95,7 @@ export function createSendPipeline(parts: SendPipelineParts): SendPipeline {
     const deviceFileName = sentFiles.findDeviceFileName(deviceId, output);
     if (deviceFileName !== null) {
       const result = await showOutput(job, output, { ...file, deviceFileName, isOwnUpload: false });
-      if (!isFileMissing(result)) {
+      if (result.status !== 'failed' || getSendErrorCode(result.failure) !== 'fileNotFound') {
         return result;
       }
     }
@@ -116,12 +120,4 @@ export function createSendPipeline(parts: SendPipelineParts): SendPipeline {
       collector.requestCollection();
     }
   };
-}
-
-function isFileMissing(result: SendResult): boolean {
-  return (
-    result.status === 'failed' &&
-    result.failure.type === 'command' &&
-    getErrorCode(result.failure.failure) === 'fileNotFound'
-  );
 }

@@ -54,6 +54,15 @@ test('a cached download is confirmed with one request after a relaunch', async (
   expect(app.getSentCommands('getInfo')).toHaveLength(requestCount + 1);
 });
 
+test('previews that ask at the same time share one request', async () => {
+  const app = await startWithListing();
+  await showFromDesktop(app, GIF);
+
+  await Promise.all([refreshImage(app, 'photo'), refreshImage(app, 'photo')]);
+
+  expect(app.getSentCommands('getInfo')).toHaveLength(2);
+});
+
 test('a replacement with the same name and size is downloaded again', async () => {
   const app = await startWithListing();
   await showFromDesktop(app, padGif(GIF, 4_000));
