@@ -1,48 +1,42 @@
 import type { AppStateMonitor } from '../../../src/platform/appStateMonitor';
 import type { NetworkMonitor } from '../../../src/platform/networkMonitor';
 import type { Unsubscribe } from '../../../src/platform/subscription';
-import type { PreviewControls } from '../previewControls';
+import type { PhoneSettings, PreviewControls } from '../previewControls';
 
-const BROWSER_EVENT_TYPES = ['online', 'offline', 'visibilitychange'];
+const isForeground = ({ appState }: PhoneSettings): boolean => appState === 'foreground';
+const isConnected = ({ network }: PhoneSettings): boolean => network === 'online';
 
-/** Calls `listener` when a phone setting or a browser event changes the result of `getValue`. */
 function subscribeToValue(
   { settings }: PreviewControls,
-  getValue: () => boolean,
+  selectValue: (state: PhoneSettings) => boolean,
   listener: (value: boolean) => void,
 ): Unsubscribe {
-  let value = getValue();
-
-  function checkValue(): void {
-    if (getValue() !== value) {
-      value = !value;
-      listener(value);
+  return settings.subscribe((state, previousState) => {
+    if (selectValue(state) !== selectValue(previousState)) {
+      listener(selectValue(state));
     }
-  }
-
-  const unsubscribeFromSettings = settings.subscribe(checkValue);
-  BROWSER_EVENT_TYPES.forEach(type => window.addEventListener(type, checkValue));
-  return () => {
-    unsubscribeFromSettings();
-    BROWSER_EVENT_TYPES.forEach(type => window.removeEventListener(type, checkValue));
-  };
+  });
 }
 
 export function createAppStateMonitor(controls: PreviewControls): AppStateMonitor {
-  const isForeground = (): boolean =>
-    !document.hidden && controls.settings.getState().appState === 'foreground';
+  document.addEventListener('visibilitychange', () =>
+    controls.settings.setState({ appState: document.hidden ? 'background' : 'foreground' }),
+  );
   return {
-    isForeground,
+    isForeground: () => isForeground(controls.settings.getState()),
     subscribe: listener => subscribeToValue(controls, isForeground, listener),
   };
 }
 
 export function createNetworkMonitor(controls: PreviewControls): NetworkMonitor {
-  const isConnected = (): boolean =>
-    navigator.onLine && controls.settings.getState().network === 'online';
+  // `navigator.onLine` is false on a machine without a network, where the mock relay still works,
+  // so only its changes count.
+  for (const network of ['online', 'offline'] as const) {
+    window.addEventListener(network, () => controls.settings.setState({ network }));
+  }
   return {
     subscribe(listener) {
-      listener(isConnected());
+      listener(isConnected(controls.settings.getState()));
       return subscribeToValue(controls, isConnected, listener);
     },
   };

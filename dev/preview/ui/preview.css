@@ -32,6 +32,7 @@ body {
   height: min(844px, 100vh - 48px);
   border: 10px solid #0d1117;
   border-radius: 40px;
+  background: #0d1117;
   box-shadow: 0 0 0 1px #3a4656, 0 30px 70px rgb(20 40 80 / 30%);
 }
 
@@ -41,7 +42,7 @@ body {
   box-sizing: border-box;
   width: 390px;
   max-height: 100%;
-  padding: 24px;
+  padding: 24px 24px 48px;
   overflow-y: auto;
 }
 

@@ -23,7 +23,11 @@ export async function openApp(
   settings?: Partial<PhoneSettings>,
 ): Promise<void> {
   await page.goto(getPreviewUrl(relayUrl, settings), { timeout: START_TIMEOUT_MS });
-  await page.getByRole('button').first().waitFor({ timeout: START_TIMEOUT_MS });
+  const failureMessage = page.getByText('The preview failed to start');
+  await page.getByRole('button').or(failureMessage).first().waitFor({ timeout: START_TIMEOUT_MS });
+  if (await failureMessage.isVisible()) {
+    throw new Error(await failureMessage.innerText());
+  }
 }
 
 /** Pairs a display from Welcome and resolves on its Home screen. */
