@@ -30,8 +30,8 @@ export async function moveToCache(
 ): Promise<{ fileName: string; contentHash: string }> {
   const contentHash = (await fileStore.getHash(temporaryName)).slice(0, HASH_LENGTH);
   const fileName = `${CACHE_FILE_PREFIX}${contentHash}.${getFileExtension(kind)}`;
-  // Replacing a file is not atomic on iOS, and a preview may be reading this one.
-  if ((await fileStore.getSize(fileName)) === null) {
+  // Replacing a file is not atomic on iOS, so an intact one that a preview may be reading stays.
+  if ((await fileStore.getSize(fileName)) !== (await fileStore.getSize(temporaryName))) {
     await fileStore.renameFile(temporaryName, fileName);
   }
   return { fileName, contentHash };
