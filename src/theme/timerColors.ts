@@ -2,7 +2,7 @@ import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
 import { DEFAULT_TIMER_CONFIG } from '../domain/timer/timerConfig';
-import type { Tone } from './colors';
+import type { Colors, Tone } from './colors';
 
 extend([a11yPlugin]);
 
@@ -17,6 +17,7 @@ export const PHASE_COLORS = [
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
+const MIN_VISIBLE_CONTRAST = 1.3;
 const MAX_GREY_SATURATION = 15;
 const TONE_HUE_RANGES: readonly { endHue: number; tone: Tone }[] = [
   { endHue: 18, tone: 'red' },
@@ -29,6 +30,11 @@ const TONE_HUE_RANGES: readonly { endHue: number; tone: Tone }[] = [
 /** White or black, with a contrast of at least 4.5 on any `backgroundColor`. */
 export function getReadableTextColor(backgroundColor: string): string {
   return colord(WHITE).isReadable(backgroundColor) ? WHITE : BLACK;
+}
+
+/** Replaces a user's colour that would vanish into the page, such as white in the light theme. */
+export function getVisibleColor(color: string, colors: Colors): string {
+  return colord(color).contrast(colors.page) < MIN_VISIBLE_CONTRAST ? colors.textSecondary : color;
 }
 
 /** The theme tone that is closest to a user's colour, for text that must stay readable. */

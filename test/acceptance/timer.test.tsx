@@ -235,6 +235,15 @@ describe('settings', () => {
     expect(screen.getByRole('button', { name: 'Long break every, 5 rounds' })).toBeOnTheScreen();
   });
 
+  it('fills in a preset duration', async () => {
+    await openTimer();
+    await pressButton(/^Work,/);
+
+    fireEvent.press(screen.getByRole('radio', { name: '50 min' }));
+
+    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('50');
+  });
+
   it('explains a typed value that is out of range', async () => {
     await openTimer();
     await typeWorkMinutes('121');
@@ -273,6 +282,35 @@ describe('settings', () => {
     await pressControl(app, 'Start');
 
     expect(app.dependencies.notifier.getScheduled()).toHaveLength(8);
+  });
+});
+
+describe('choosing a colour during a run', () => {
+  async function chooseGreen(): Promise<AppHarness> {
+    const app = await startTimer();
+    await pressButton('Back');
+    await pressButton(/^LEDs/);
+    await typeText('Hex colour', '#00FF00');
+    return app;
+  }
+
+  it('stops the timer and shows the colour after a confirmation', async () => {
+    const app = await chooseGreen();
+
+    await pressControl(app, 'Stop timer');
+    await app.waitForDebounce();
+
+    expect(app.relay.getDisplay(DEVICE_ID).getLedColor()).toBe('#00FF00');
+  });
+
+  it('sends nothing when the timer is kept', async () => {
+    const app = await chooseGreen();
+    const commandCount = app.getSentCommands().length;
+
+    await pressControl(app, 'Keep timer');
+    await app.waitForDebounce();
+
+    expect(app.getSentCommands()).toHaveLength(commandCount);
   });
 });
 

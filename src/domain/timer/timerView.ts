@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import type { TimerPhase } from '../../contracts/deviceState';
 import { getCurrentRun, type ForeignRun, type SyncState } from './syncState';
-import { getRemainingSec, type ActiveRun } from './timerRun';
+import { getRemainingSec, type ActiveRun, type TimerRun } from './timerRun';
 
 /** The timer that a display runs at one instant, whoever started it. */
 export interface TimerView {
@@ -41,6 +41,13 @@ export function getTimerView(
     phaseEndsAt: run.status === 'paused' ? null : run.phaseEndsAt,
     run,
   };
+}
+
+export function getTimerStatus(view: TimerView | null): TimerRun['status'] {
+  if (view === null) {
+    return 'idle';
+  }
+  return view.phase === 'paused' ? 'paused' : 'running';
 }
 
 /** The part of the phase that is left, from 0 to 1. It is 1 when the phase's length is unknown. */

@@ -9,10 +9,10 @@ export function useTimerSummary(deviceId: string): string {
   const { t } = useTranslation('timer');
   const { workMin, breakMin } = useTimer(deviceId, timer => timer.config);
   const view = useTimerView(deviceId);
-  return view === null
-    ? t('summary.idle', { workMin, breakMin })
-    : t('summary.running', {
-        phase: t(`phase.${view.phase}`),
-        countdown: formatCountdown(view.remainingSec),
-      });
+  if (view === null) {
+    return t('summary.idle', { workMin, breakMin });
+  }
+  // The name of the long break would push the countdown out of a half-width tile.
+  const phase = t(`phase.${view.phase === 'longBreak' ? 'break' : view.phase}`);
+  return t('summary.running', { phase, countdown: formatCountdown(view.remainingSec) });
 }

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnimatedHeight } from '../../components/AnimatedHeight';
 import { CommandStatus } from '../../components/device/CommandStatus';
-import type { TimerView } from '../../domain/timer/timerView';
+import { getTimerStatus, type TimerView } from '../../domain/timer/timerView';
 import { useTimer } from '../../hooks/timer/useTimer';
 import { useTimerView } from '../../hooks/timer/useTimerView';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -27,12 +27,7 @@ const CONTROL_ICONS: Record<TimerControl, LucideIcon> = {
   stop: Square,
 };
 
-function getMainControl(view: TimerView | null): TimerControl {
-  if (view === null) {
-    return 'start';
-  }
-  return view.phase === 'paused' ? 'resume' : 'pause';
-}
+const MAIN_CONTROLS = { idle: 'start', running: 'pause', paused: 'resume' } as const;
 
 function isControlAvailable(control: TimerControl, view: TimerView | null): boolean {
   if (view === null) {
@@ -69,7 +64,7 @@ export function TimerControls({ deviceId }: { deviceId: string }): ReactElement 
     <View>
       <View style={styles.buttons}>
         {renderButton('stop')}
-        {renderButton(getMainControl(view), true)}
+        {renderButton(MAIN_CONTROLS[getTimerStatus(view)], true)}
         {renderButton('skip')}
       </View>
       <AnimatedHeight bottomGap={spacing.sm}>

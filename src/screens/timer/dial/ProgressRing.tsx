@@ -6,33 +6,31 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { durationsMs, radius } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/useTheme';
 
 interface ProgressRingProps {
   size: number;
   color: string;
   /** The part of the ring that is filled, clockwise from the top: 0 to 1. */
   fraction: number;
-  /** An inactive ring is paler and does not glow. */
-  isActive: boolean;
+  /** A running ring glows and a paused one is pale. */
+  status: 'idle' | 'running' | 'paused';
   children: ReactNode;
 }
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const THICKNESS = 14;
-const TRACK_OPACITY = 0.16;
-const INACTIVE_OPACITY = 0.4;
-const GLOW_OPACITY = 0.2;
+const TRACK_OPACITY = 0.18;
+const PAUSED_OPACITY = 0.4;
+const GLOW_OPACITY = 0.28;
 
 export function ProgressRing({
   size,
   color,
   fraction,
-  isActive,
+  status,
   children,
 }: ProgressRingProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const ringRadius = (size - THICKNESS) / 2;
   const circumference = 2 * Math.PI * ringRadius;
   const circle = {
@@ -42,7 +40,7 @@ export function ProgressRing({
     fill: 'none',
     strokeWidth: THICKNESS,
   };
-  const boxShadow = `0px 0px 28px ${colord(color).alpha(GLOW_OPACITY).toRgbString()}`;
+  const boxShadow = `0px 0px 20px ${colord(color).alpha(GLOW_OPACITY).toRgbString()}`;
 
   const filledFraction = useDerivedValue(() =>
     withTiming(fraction, { duration: durationsMs.normal }),
@@ -52,17 +50,17 @@ export function ProgressRing({
   }));
 
   return (
-    <View style={[styles.face, { width: size, height: size }, isActive && { boxShadow }]}>
+    <View
+      style={[styles.face, { width: size, height: size }, status === 'running' && { boxShadow }]}
+    >
       <View aria-hidden style={styles.ring}>
         <Svg width={size} height={size}>
-          {/* The neutral track keeps the ring visible when `color` matches the page. */}
-          <Circle {...circle} stroke={colors.fill} />
           <Circle {...circle} stroke={color} strokeOpacity={TRACK_OPACITY} />
           <AnimatedCircle
             {...circle}
             animatedProps={arcProps}
             stroke={color}
-            strokeOpacity={isActive ? 1 : INACTIVE_OPACITY}
+            strokeOpacity={status === 'paused' ? PAUSED_OPACITY : 1}
             strokeDasharray={[circumference, circumference]}
             strokeLinecap="round"
           />

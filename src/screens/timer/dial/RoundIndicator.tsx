@@ -22,7 +22,9 @@ export function RoundIndicator({ roundCount, progress, color }: RoundIndicatorPr
     <View accessible role="img" aria-label={label} style={styles.row}>
       {range(roundCount).map(index => (
         <View key={index} style={styles.segment}>
-          <View style={{ flex: clamp(progress - index, 0, 1), backgroundColor: color }} />
+          <View
+            style={{ width: `${clamp(progress - index, 0, 1) * 100}%`, backgroundColor: color }}
+          />
         </View>
       ))}
     </View>

@@ -6,14 +6,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Pill } from '../../../components/Pill';
 import { FIRST_POSITION, getRound } from '../../../domain/timer/schedule';
-import { getRemainingFraction, getRoundProgress } from '../../../domain/timer/timerView';
+import {
+  getRemainingFraction,
+  getRoundProgress,
+  getTimerStatus,
+} from '../../../domain/timer/timerView';
 import { useTimer } from '../../../hooks/timer/useTimer';
 import { useTimerView } from '../../../hooks/timer/useTimerView';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { selectIsSending } from '../../../stores/timer/timerState';
 import { spacing } from '../../../theme/metrics';
-import { getNearestTone } from '../../../theme/timerColors';
+import { getNearestTone, getVisibleColor } from '../../../theme/timerColors';
+import { useTheme } from '../../../theme/useTheme';
 import { Countdown } from './Countdown';
 import { ProgressRing } from './ProgressRing';
 import { RoundIndicator } from './RoundIndicator';
@@ -27,6 +32,7 @@ const MAX_RING_SIZE = 300;
 /** The only part of the screen that renders each second. */
 export function TimerDial({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation('commands');
+  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   const config = useTimer(deviceId, timer => timer.config);
@@ -37,8 +43,10 @@ export function TimerDial({ deviceId }: { deviceId: string }): ReactElement {
 
   const ringSize = Math.round(clamp(height * RING_HEIGHT_RATIO, MIN_RING_SIZE, MAX_RING_SIZE));
   const color = view?.color ?? config.colors.work;
-  const isRunning = view !== null && view.phase !== 'paused';
-  const statusPill = <Pill label={status} tone={isRunning ? getNearestTone(color) : 'neutral'} />;
+  const timerStatus = getTimerStatus(view);
+  const statusPill = (
+    <Pill label={status} tone={timerStatus === 'running' ? getNearestTone(color) : 'neutral'} />
+  );
   const captionText = (
     <AppText variant="caption" tone="secondary" align="center" style={styles.caption}>
       {isSending ? t('pending') : caption}
@@ -49,9 +57,9 @@ export function TimerDial({ deviceId }: { deviceId: string }): ReactElement {
     <View style={styles.dial}>
       <ProgressRing
         size={ringSize}
-        color={color}
+        color={getVisibleColor(color, colors)}
         fraction={getRemainingFraction(view)}
-        isActive={isRunning}
+        status={timerStatus}
       >
         {!isLargeText && statusPill}
         <Countdown remainingSec={view?.remainingSec ?? config.workMin * 60} ringSize={ringSize} />
@@ -67,7 +75,7 @@ export function TimerDial({ deviceId }: { deviceId: string }): ReactElement {
         <RoundIndicator
           roundCount={getRound(view?.run ?? FIRST_POSITION, config.longEvery).roundCount}
           progress={getRoundProgress(view)}
-          color={config.colors.work}
+          color={getVisibleColor(config.colors.work, colors)}
         />
       )}
     </View>

@@ -11,6 +11,7 @@ import {
   SETTING_RANGES,
   type TimerConfig,
 } from '../../../domain/timer/timerConfig';
+import { DurationPresets } from './DurationPresets';
 import { NumberField } from './NumberField';
 import { PhaseColorField } from './PhaseColorField';
 
@@ -82,10 +83,17 @@ export function SettingSheet(props: SettingSheetProps): ReactElement {
         onChangeText={setText}
       />
       {phase !== null && (
-        <PhaseColorField
-          color={colors[phase]}
-          onChange={color => setColors({ ...colors, [phase]: color })}
-        />
+        <>
+          <DurationPresets
+            phase={phase}
+            value={value}
+            onSelect={minutes => setText(String(minutes))}
+          />
+          <PhaseColorField
+            color={colors[phase]}
+            onChange={color => setColors({ ...colors, [phase]: color })}
+          />
+        </>
       )}
       <Button label={t('common:save')} isDisabled={isLocked} onPress={saveChanges} />
     </Sheet>
