@@ -17,7 +17,7 @@ export const faceColors = {
 
 /** Vertical gradients, as top and bottom colours. */
 export const faceBackgrounds = {
-  graphite: ['#1C2533', '#06080C'],
+  graphite: ['#0D1420', '#020305'],
   sky: ['#1A74CF', '#0C3F86'],
   slate: ['#4C6482', '#1F2D42'],
   ember: ['#3A230A', '#0C0804'],

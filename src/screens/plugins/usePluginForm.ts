@@ -33,7 +33,7 @@ export interface PluginForm extends ValidationResult {
 }
 
 export function usePluginForm(deviceId: string, plugin: Plugin): PluginForm {
-  const { dependencies, plugins } = useAppRuntime();
+  const { dependencies, designs, plugins } = useAppRuntime();
   const { clock, localeProvider } = dependencies;
   const confirmTimerStop = useTimerGuard(deviceId);
   const time = useCurrentTime(60_000);
@@ -60,10 +60,15 @@ export function usePluginForm(deviceId: string, plugin: Plugin): PluginForm {
     if (Object.keys(currentErrors).length > 0) {
       return false;
     }
-    // Taking a plugin off the screen does not compete with a running timer.
-    if (isTurnedOff || (await confirmTimerStop())) {
-      void plugins.showPlugin(deviceId, plugin.id, settings);
+    // Taking a plugin off the screen competes with neither a timer nor a design.
+    if (!isTurnedOff) {
+      if (!(await confirmTimerStop())) {
+        return true;
+      }
+      // A design that is still uploading would replace the plugin when it finishes.
+      designs.sender.cancelSend(deviceId);
     }
+    void plugins.showPlugin(deviceId, plugin.id, settings);
     return true;
   }
 

@@ -1,7 +1,11 @@
+import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
 
+import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../../contracts/deviceState';
 import { getPixelsPerSecond } from '../../../domain/plugins/marqueeText';
 import {
   MARQUEE_SPEED_RANGE,
@@ -16,14 +20,31 @@ import type { FaceProps, Plugin } from '../plugin';
 
 type MarqueeSettings = { text: string; speed: number };
 
+const BULB_PITCH = 30;
+const BULB_INSET = 34;
+
+/** The two rows of bulbs of a theatre marquee. */
+function Bulbs(): ReactElement {
+  return (
+    <Svg width={SCREEN_WIDTH} height={SCREEN_HEIGHT} style={StyleSheet.absoluteFill}>
+      {[BULB_INSET, SCREEN_HEIGHT - BULB_INSET].flatMap(y =>
+        range(BULB_PITCH, SCREEN_WIDTH, BULB_PITCH).map(x => (
+          <Circle key={`${x},${y}`} cx={x} cy={y} r={6} fill={faceColors.amber} />
+        )),
+      )}
+    </Svg>
+  );
+}
+
 function MarqueeFace({ settings }: FaceProps<MarqueeSettings>): ReactElement {
   const { t } = useTranslation('plugins');
   const isMotionReduced = useReducedMotion();
   const text = settings.text.trim() || t('marquee.facePlaceholder');
   return (
     <FaceFrame background="magenta">
+      <Bulbs />
       {isMotionReduced ? (
-        <FaceText size={40} weight="extraBold" color={faceColors.text} lineCount={5}>
+        <FaceText size={36} weight="extraBold" color={faceColors.text} lineCount={4}>
           {text}
         </FaceText>
       ) : (

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -19,7 +19,7 @@ type TeamsSettings = { enabled: boolean };
 const APPEARANCES: Record<TeamsData['presence'], { background: FaceBackground; icon: LucideIcon }> =
   {
     available: { background: 'green', icon: CircleCheck },
-    busy: { background: 'red', icon: CircleDot },
+    busy: { background: 'red', icon: Ban },
     doNotDisturb: { background: 'red', icon: CircleMinus },
     away: { background: 'amber', icon: Clock },
     offline: { background: 'slate', icon: CircleX },

@@ -21,7 +21,10 @@ interface FaceFigureProps {
   color?: string;
 }
 
-const MIN_FIGURE_SIZE = 26;
+const MIN_FIGURE_SIZE = 24;
+
+/** The range starts at the CJK blocks, and includes the surrogates of emoji. */
+const WIDE_CHARACTER = /[MWmw%\u2E80-\uFFEF]/;
 
 /** Text in screen pixels. It is part of a picture, so the system text size does not apply. */
 export function FaceText({
@@ -48,7 +51,7 @@ function estimateCharacterWidth(character: string): number {
   if (/[.,: Iil]/.test(character)) {
     return 0.34;
   }
-  if (/[MWmw%]/.test(character)) {
+  if (WIDE_CHARACTER.test(character)) {
     return 1.04;
   }
   return /[A-Z]/.test(character) ? 0.78 : 0.68;

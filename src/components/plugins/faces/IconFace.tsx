@@ -25,7 +25,11 @@ export function IconFace({
     <FaceFrame background={background}>
       <FaceIcon size={104} strokeWidth={1.8} color={iconColor} />
       <FaceFigure maxSize={56}>{title}</FaceFigure>
-      {caption ? <FaceText size={20}>{caption}</FaceText> : null}
+      {caption ? (
+        <FaceText size={20} lineCount={2}>
+          {caption}
+        </FaceText>
+      ) : null}
     </FaceFrame>
   );
 }

@@ -20,7 +20,7 @@ interface ScrollingTextProps {
   pixelsPerSecond: number;
 }
 
-const FONT_SIZE = 76;
+const FONT_SIZE = 68;
 const START_INSET = 16;
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import type { Plugin, SettingField } from '../../../components/plugins/plugin';
 import { isCommandFailure } from '../../../domain/commandResult';
 import { useCanSend } from '../../../hooks/useAvailability';
 import { useDescribeFailure } from '../../../hooks/useDescribeFailure';
+import { spacing } from '../../../theme/metrics';
 import { usePluginForm } from '../usePluginForm';
 import { PluginPreview } from './PluginPreview';
 import { PluginStatus } from './PluginStatus';
@@ -54,7 +55,7 @@ export function PluginSettingsForm({ deviceId, plugin }: PluginSettingsFormProps
           onChange={value => form.changeValue(name, value)}
         />
       ))}
-      <View>
+      <View style={styles.footer}>
         <PluginStatus deviceId={deviceId} plugin={plugin} form={form} onRetry={submit} />
         <Button
           label={t(form.isTurnedOff ? 'remove' : 'show')}
@@ -66,3 +67,7 @@ export function PluginSettingsForm({ deviceId, plugin }: PluginSettingsFormProps
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, marginTop: -spacing.sm },
+});
