@@ -5,6 +5,7 @@ import type { Scene } from '../domain/designs/design';
 import type { AppDependencies } from '../platform/appDependencies';
 import { type Compositor, createCompositor } from './compositing/compositor';
 import { loadLayers } from './compositing/layers';
+import { renderFirstFrame } from './compositing/renderFirstFrame';
 import { withResources } from './compositing/resources';
 import { encodeAnimation, type Reductions } from './gif/encodeAnimation';
 import { getOutputKind, type OutputKind } from './outputKind';
@@ -33,7 +34,9 @@ export interface RenderResult {
 
 export interface Renderer {
   rasterizeText(text: TextAppearance, pixelRatio: number): Promise<TextRaster>;
-  /** Returns the first frame as a PNG in base64. */
+  /** Returns the first frame of a stored GIF, with its transparency, as a PNG data URI. */
+  renderFirstFrame(fileName: string): Promise<string>;
+  /** Returns the first frame of `scene` as a PNG in base64. */
   renderThumbnail(scene: Scene): Promise<string>;
   /** Writes a PNG or a looping GIF. The write is not atomic; a partial file is deleted. */
   renderScene(scene: Scene, outputFileName: string, options?: RenderOptions): Promise<RenderResult>;
@@ -85,6 +88,7 @@ export function createRenderer({
 
   return {
     rasterizeText: async (text, pixelRatio) => rasterizeText(text, await loadFonts(), pixelRatio),
+    renderFirstFrame: fileName => renderFirstFrame(fileName, fileStore),
     renderThumbnail: scene => renderPng(scene),
     async renderScene(scene, outputFileName, options = {}) {
       const writeOutput = getOutputKind(scene) === 'gif' ? writeGif : writePng;

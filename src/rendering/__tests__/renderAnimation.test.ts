@@ -7,6 +7,7 @@ import {
 import {
   type DecodedGif,
   decodePng,
+  decodePngUri,
   findColorBounds,
   getPixelColor,
 } from '../../../test/support/images/decodeImages';
@@ -157,6 +158,17 @@ describe('pixels', () => {
     const base64 = await renderer.renderThumbnail(createScene([], 'a.gif'));
 
     expect(getPixelColor(decodePng(Buffer.from(base64, 'base64')), 120, 140)).toBe(RED);
+  });
+
+  it('keeps transparency in the first frame of a stored GIF', async () => {
+    const frames = [{ getColor: (x: number) => (x < 1 ? null : RED) }, { color: BLUE }];
+    const files = { 'sticker.gif': createGif({ width: 2, height: 1, frames }) };
+
+    const bitmap = decodePngUri(
+      await setUpRenderer(files).renderer.renderFirstFrame('sticker.gif'),
+    );
+
+    expect([0, 1].map(x => getPixelColor(bitmap, x, 0))).toEqual([null, RED]);
   });
 
   it('produces the same bytes each time', async () => {

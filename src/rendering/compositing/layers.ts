@@ -1,4 +1,4 @@
-import { FilterMode, MipmapMode, type SkCanvas, Skia } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia } from '@shopify/react-native-skia';
 import { sortBy } from 'es-toolkit/array';
 
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../contracts/deviceState';
@@ -6,6 +6,7 @@ import type { DesignElement, ImageElement, Scene } from '../../domain/designs/de
 import type { FileStore } from '../../platform/fileStore';
 import type { Fonts } from '../text/fonts';
 import { layOutText } from '../text/textLayout';
+import { drawImage } from './drawImage';
 import { type ImageSource, loadImageSource } from './imageSource';
 import type { Resources } from './resources';
 
@@ -43,12 +44,7 @@ export async function loadLayers(
     return {
       ...geometry,
       source,
-      draw(canvas) {
-        const image = source.getImage();
-        canvas.scale(geometry.width / image.width(), geometry.height / image.height());
-        // The `drawImageRect` variants ignore mipmaps, so a reduced image would alias.
-        canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
-      },
+      draw: canvas => drawImage(canvas, source.getImage(), geometry, paint),
     };
   }
 

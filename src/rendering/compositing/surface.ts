@@ -21,6 +21,10 @@ export function encodePng(surface: SkSurface): string {
   }
 }
 
+export function encodePngUri(surface: SkSurface): string {
+  return `data:image/png;base64,${encodePng(surface)}`;
+}
+
 /** Returns a copy of the content of `surface`, one RGBA word per pixel. */
 export function readPixels(surface: SkSurface): Int32Array {
   const width = surface.width();

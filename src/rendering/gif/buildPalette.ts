@@ -7,9 +7,10 @@ import type { ColorHistogram } from './colorHistogram';
 import type { PackedColor } from './packedColor';
 
 export interface Palette {
-  colors: PackedColor[];
-  /** The entries of `colors` that were sampled or requested rather than averaged. */
+  /** Colours that are reproduced unchanged. */
   exactColors: PackedColor[];
+  /** The means that stand for all other colours. */
+  averagedColors: PackedColor[];
   /** The mean squared RGB distance between a sample and its entry. */
   meanError: number;
 }
@@ -32,11 +33,11 @@ export function* buildPalette(
   flatColors: PackedColor[],
   maxColorCount: number,
 ): Task<Palette> {
-  const allColors = uniq([...flatColors, ...histogram.keys()]);
-  if (allColors.length <= maxColorCount) {
-    return { colors: allColors, exactColors: allColors, meanError: 0 };
+  const unsampledColors = uniq(flatColors).filter(color => !histogram.has(color));
+  if (unsampledColors.length + histogram.size <= maxColorCount) {
+    const exactColors = [...unsampledColors, ...histogram.keys()];
+    return { exactColors, averagedColors: [], meanError: 0 };
   }
-  yield;
 
   let sampleCount = 0;
   histogram.forEach(count => (sampleCount += count));
@@ -61,8 +62,8 @@ export function* buildPalette(
     splitBox(samples, boxes.pop()!).forEach(box => insertBox(boxes, box));
   }
   return {
-    colors: [...exactColors, ...boxes.map(box => box.meanColor)],
     exactColors,
+    averagedColors: boxes.map(box => box.meanColor),
     meanError: sumBy(boxes, box => box.error) / sampleCount,
   };
 }

@@ -48,19 +48,17 @@ export function measureBox(
   const red = redSum / totalWeight;
   const green = greenSum / totalWeight;
   const blue = blueSum / totalWeight;
-  const errors = [
-    redSquareSum - redSum * red,
-    greenSquareSum - greenSum * green,
-    blueSquareSum - blueSum * blue,
-  ] as const;
-  const channel = errors.indexOf(Math.max(...errors));
+  const redError = redSquareSum - redSum * red;
+  const greenError = greenSquareSum - greenSum * green;
+  const blueError = blueSquareSum - blueSum * blue;
+  const maxError = Math.max(redError, greenError, blueError);
   return {
     start,
     end,
     meanColor: packColor(Math.round(red), Math.round(green), Math.round(blue)),
-    error: errors[0] + errors[1] + errors[2],
-    splitShift: 8 * channel,
-    splitValue: [red, green, blue][channel]!,
+    error: redError + greenError + blueError,
+    splitShift: maxError === redError ? 0 : maxError === greenError ? 8 : 16,
+    splitValue: maxError === redError ? red : maxError === greenError ? green : blue,
   };
 }
 

@@ -1,13 +1,30 @@
+import { estimateDifference } from './estimateDifference';
 import { type PackedColor, RGB_MASK } from './packedColor';
 
-/** The number of samples of each colour. */
+/** The estimated number of pixels of each colour over all frames. */
 export type ColorHistogram = Map<PackedColor, number>;
 
 /** Primes, so that the samples do not line up in columns. */
-const SAMPLE_STRIDES = [13, 29, 59, 127, 199];
-const TARGET_SAMPLE_COUNT = 36_000;
+const STRIDES = [3, 7, 13, 29, 59, 127, 199];
 
-/** Adds evenly spaced pixels of one frame. Each frame is sampled at different positions. */
+/** A frame in which fewer pixels than this share differ from their neighbour is flat artwork. */
+const FLAT_EDGE_SHARE = 0.25;
+
+/**
+ * The colours of anti-aliased edges are rare, so flat artwork needs many more samples than a
+ * photograph. They are cheap, because most continue a run.
+ */
+const FLAT_SAMPLING = { minStride: 3, sampleCount: 200_000 };
+const PHOTO_SAMPLING = { minStride: 13, sampleCount: 36_000 };
+
+function chooseStride(pixels: Int32Array, frameCount: number): number {
+  const isFlat = estimateDifference(pixels, pixels.subarray(1)) < FLAT_EDGE_SHARE;
+  const { minStride, sampleCount } = isFlat ? FLAT_SAMPLING : PHOTO_SAMPLING;
+  const idealStride = Math.max((pixels.length * frameCount) / sampleCount, minStride);
+  return STRIDES.find(stride => stride >= idealStride) ?? Math.max(...STRIDES);
+}
+
+/** Adds evenly spaced pixels of one frame. Successive frames are sampled at different positions. */
 export function sampleColors(
   histogram: ColorHistogram,
   pixels: Int32Array,
@@ -15,18 +32,15 @@ export function sampleColors(
   frameCount: number,
 ): void {
   const pixelCount = pixels.length;
-  const minStride = (pixelCount * frameCount) / TARGET_SAMPLE_COUNT;
-  const stride = SAMPLE_STRIDES.find(value => value >= minStride) ?? Math.ceil(minStride);
-  let offset = (frameIndex * 7) % stride;
+  const stride = chooseStride(pixels, frameCount);
+  let offset = (frameIndex * 5) % stride;
   while (offset < pixelCount) {
-    // Counting a run at once saves most map operations on flat artwork.
     const pixel = pixels[offset]!;
-    let runLength = 0;
-    while (pixels[offset] === pixel) {
-      runLength += 1;
+    const runStart = offset;
+    do {
       offset += stride;
-    }
+    } while (pixels[offset] === pixel);
     const color = pixel & RGB_MASK;
-    histogram.set(color, (histogram.get(color) ?? 0) + runLength);
+    histogram.set(color, (histogram.get(color) ?? 0) + offset - runStart);
   }
 }

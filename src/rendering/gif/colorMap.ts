@@ -5,32 +5,41 @@ import { type PackedColor, packColor, RGB_MASK } from './packedColor';
 /** Index 0 is never a colour, so it also marks an empty entry of the lookup table. */
 export const TRANSPARENT_INDEX = 0;
 
-/** Maps pixels to palette indices: `lookupTable[pixel & mask] || resolveIndex(pixel)`. */
+/**
+ * Maps a pixel to an entry with `lookupTable[pixel & mask] || resolveEntry(pixel)`. The low byte of
+ * an entry is the nearest palette index, and the high byte is one that is almost as near.
+ */
 export interface ColorMap {
-  /** The GIF's colour table. It can grow while frames are mapped. */
+  /** The GIF's colour table. It grows when a frame has a colour that the samples missed. */
   colors: PackedColor[];
-  lookupTable: Uint8Array;
+  lookupTable: Uint16Array;
   mask: number;
-  resolveIndex(pixel: number): number;
+  /** The palette's error is large enough for similar colours to share an entry. */
+  isCoarse: boolean;
+  resolveEntry(pixel: number): number;
 }
 
-/** How much error a shared table entry may add, relative to the palette's own error. */
-const CELL_ERROR_SHARE = 0.15;
+// These are multiples of the palette's mean error, so a lossless palette stays lossless.
+/** The error that similar colours may add by sharing one entry. */
+const CELL_TOLERANCE = 0.15;
+/** The error that one pixel may add by taking its alternative index. */
+const ALTERNATIVE_TOLERANCE = 3;
 
-/** A colour that the samples missed gets a free entry when its error is this far above the mean. */
-const OUTLIER_ERROR_FACTOR = 30;
-
-/** Photographs share one table entry per cube of similar colours; flat artwork is mapped exactly. */
 function chooseCellSize(meanError: number): number {
-  return [8, 4, 2].find(size => (size * size - 1) / 4 <= meanError * CELL_ERROR_SHARE) ?? 1;
+  return [8, 4, 2].find(size => (size * size - 1) / 4 <= meanError * CELL_TOLERANCE) ?? 1;
+}
+
+function packEntry(index: number, alternativeIndex: number = index): number {
+  return index | (alternativeIndex << 8);
 }
 
 export function createColorMap(palette: Palette, maxColorCount: number): ColorMap {
   const cellSize = chooseCellSize(palette.meanError);
   const mask = RGB_MASK - packColor(cellSize - 1, cellSize - 1, cellSize - 1);
   const cellCenter = packColor(cellSize >> 1, cellSize >> 1, cellSize >> 1);
+  const tolerance = palette.meanError * ALTERNATIVE_TOLERANCE;
   // Indexing by the masked pixel needs no arithmetic. Only the pages in use take up memory.
-  const lookupTable = new Uint8Array(RGB_MASK + 1);
+  const lookupTable = new Uint16Array(RGB_MASK + 1);
   const colors = [0];
   const search = createColorSearch();
 
@@ -39,17 +48,20 @@ export function createColorMap(palette: Palette, maxColorCount: number): ColorMa
     return colors.push(color) - 1;
   }
 
-  palette.colors.forEach(addColor);
-  palette.exactColors.forEach((color, index) => (lookupTable[color & mask] ||= index + 1));
-
-  function resolveIndex(pixel: number): number {
-    const cell = pixel & mask;
-    const nearest = search.findNearest(cell + cellCenter);
-    const isOutlier = nearest.error > palette.meanError * OUTLIER_ERROR_FACTOR;
-    const hasFreeEntry = colors.length <= maxColorCount;
-    lookupTable[cell] = isOutlier && hasFreeEntry ? addColor(pixel & RGB_MASK) : nearest.index;
-    return lookupTable[cell]!;
+  function addExactColor(color: PackedColor): number {
+    const entry = packEntry(addColor(color));
+    return (lookupTable[color & mask] ||= entry);
   }
 
-  return { colors, lookupTable, mask, resolveIndex };
+  function resolveEntry(pixel: number): number {
+    if (colors.length <= maxColorCount) {
+      return addExactColor(pixel & RGB_MASK);
+    }
+    const { index, alternativeIndex } = search.findMatch((pixel & mask) + cellCenter, tolerance);
+    return (lookupTable[pixel & mask] = packEntry(index, alternativeIndex));
+  }
+
+  palette.exactColors.forEach(addExactColor);
+  palette.averagedColors.forEach(addColor);
+  return { colors, lookupTable, mask, isCoarse: cellSize > 1, resolveEntry };
 }

@@ -3,9 +3,12 @@ import type { Task } from '../task';
 import type { TimelineFrame } from '../timeline';
 import { findChangedRegion, FULL_SCREEN } from './changedRegion';
 import type { ColorMap } from './colorMap';
-import { createGifWriter } from './gifWriter';
-import { indexFrame } from './indexFrame';
+import { estimateDifference } from './estimateDifference';
+import { createGifFile, type EncodedFrame, getColorDepth, getMaxFileSize } from './gifFile';
+import { createImageData } from './imageData';
+import { indexRegion } from './indexRegion';
 import { MAX_GIF_SIZE_BYTES } from './limits';
+import { createLzwDictionary, findLzwCodes } from './lzwCodes';
 
 export type EncodingAttempt =
   | { status: 'encoded'; bytes: Uint8Array }
@@ -19,28 +22,33 @@ export function* encodeFrames(
   colorMap: ColorMap,
   onProgress: (fraction: number) => void,
 ): Task<EncodingAttempt> {
-  const writer = createGifWriter(colorMap.colors);
-  const screenIndices = new Uint8Array(SCREEN_WIDTH * SCREEN_HEIGHT);
+  const shownIndices = new Uint8Array(SCREEN_WIDTH * SCREEN_HEIGHT);
+  const dictionary = createLzwDictionary();
+  const encodedFrames: EncodedFrame[] = [];
   let previousPixels: Int32Array | null = null;
 
   for (const [index, { timeMs, delayMs }] of frames.entries()) {
     const pixels: Int32Array = yield* renderPixels(timeMs);
     const region = previousPixels ? findChangedRegion(pixels, previousPixels) : FULL_SCREEN;
+    const changedShare = previousPixels ? estimateDifference(pixels, previousPixels) : 1;
     previousPixels = pixels;
     if (region) {
-      const indices = yield* indexFrame(pixels, region, screenIndices, colorMap);
+      const indices = yield* indexRegion(pixels, region, changedShare, shownIndices, colorMap);
+      const colorDepth = getColorDepth(colorMap.colors);
+      const codes = findLzwCodes(indices, colorDepth, dictionary);
       yield;
-      writer.addFrame(indices, region, delayMs);
+      encodedFrames.push({ region, delayMs, imageData: createImageData(codes, colorDepth) });
     } else {
-      writer.extendFrame(delayMs);
+      encodedFrames[encodedFrames.length - 1]!.delayMs += delayMs;
     }
 
     const fraction = (index + 1) / frames.length;
-    if (writer.getSize() > MAX_GIF_SIZE_BYTES) {
-      return { status: 'tooLarge', excessRatio: writer.getSize() / fraction / MAX_GIF_SIZE_BYTES };
+    const sizeRatio = getMaxFileSize(encodedFrames) / MAX_GIF_SIZE_BYTES;
+    if (sizeRatio > 1) {
+      return { status: 'tooLarge', excessRatio: sizeRatio / fraction };
     }
     onProgress(fraction);
     yield;
   }
-  return { status: 'encoded', bytes: writer.finish() };
+  return { status: 'encoded', bytes: createGifFile(colorMap.colors, encodedFrames) };
 }

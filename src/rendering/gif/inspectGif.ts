@@ -1,3 +1,10 @@
+import {
+  EXTENSION_INTRODUCER,
+  GRAPHIC_CONTROL_LABEL,
+  IMAGE_SEPARATOR,
+  LOOP_EXTENSION,
+  TRAILER,
+} from './blocks';
 import { DEFAULT_DELAY_MS, DELAY_UNIT_MS, MIN_DELAY_MS } from './limits';
 
 export interface GifStructure {
@@ -11,11 +18,6 @@ export interface GifStructure {
 
 const HEADER_LENGTH = 13;
 const IMAGE_DESCRIPTOR_LENGTH = 10;
-const EXTENSION_INTRODUCER = 0x21;
-const GRAPHIC_CONTROL_LABEL = 0xf9;
-const LOOP_EXTENSION = '\x21\xff\x0bNETSCAPE2.0\x03\x01';
-const IMAGE_SEPARATOR = 0x2c;
-const TRAILER = 0x3b;
 
 function getColorTableLength(flags: number): number {
   return flags & 0x80 ? 3 * (2 << (flags & 0x07)) : 0;

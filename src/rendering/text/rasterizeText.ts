@@ -1,5 +1,5 @@
 import { withResources } from '../compositing/resources';
-import { createSurface, encodePng } from '../compositing/surface';
+import { createSurface, encodePngUri } from '../compositing/surface';
 import type { Fonts } from './fonts';
 import { layOutText, type TextAppearance } from './textLayout';
 
@@ -29,6 +29,6 @@ export function rasterizeText(
     const canvas = surface.getCanvas();
     canvas.scale(pixelWidth / width, pixelHeight / height);
     draw(canvas);
-    return { uri: `data:image/png;base64,${encodePng(surface)}`, width, height };
+    return { uri: encodePngUri(surface), width, height };
   });
 }

@@ -35,6 +35,10 @@ export function decodePng(bytes: Uint8Array): Bitmap {
   return { width, height, data };
 }
 
+export function decodePngUri(uri: string): Bitmap {
+  return decodePng(Buffer.from(uri.replace('data:image/png;base64,', ''), 'base64'));
+}
+
 function forEachPixel(
   { dims }: ParsedFrame,
   screenWidth: number,
