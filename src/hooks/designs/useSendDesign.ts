@@ -20,12 +20,13 @@ export interface DeviceSendResult {
 export interface SendActions {
   sendDesign(designId: string): Promise<SendResult>;
   sendQuickStatus(status: QuickStatus, untilTime?: number): Promise<SendResult>;
-  /** Shows no toast or storage dialog: the caller presents the results. */
+  /** Shows no toast or storage dialog: the caller presents each result as it arrives. */
   sendQuickStatusToDevices(
     deviceIds: readonly string[],
     status: QuickStatus,
-    untilTime?: number,
-  ): Promise<DeviceSendResult[]>;
+    untilTime: number | undefined,
+    onResult: (deviceResult: DeviceSendResult) => void,
+  ): Promise<void>;
   retrySend(): Promise<SendResult>;
 }
 
@@ -78,15 +79,15 @@ export function useSendDesign(deviceId: string): SendActions {
       sendQuickStatus: (status, untilTime) =>
         runSend(() => sendContent(deviceId, createRequest(status, untilTime))),
       retrySend: () => runSend(() => retrySend(deviceId)),
-      async sendQuickStatusToDevices(deviceIds, status, untilTime) {
+      async sendQuickStatusToDevices(deviceIds, status, untilTime, onResult) {
         const request = createRequest(status, untilTime);
-        const sends: Promise<DeviceSendResult>[] = [];
+        const sends: Promise<void>[] = [];
         // The questions come one after another, but the sends overlap.
         for (const id of deviceIds) {
           const send = (await guardNamedTimer(id)) ? sendContent(id, request) : CANCELLED;
-          sends.push(Promise.resolve(send).then(result => ({ deviceId: id, result })));
+          sends.push(Promise.resolve(send).then(result => onResult({ deviceId: id, result })));
         }
-        return Promise.all(sends);
+        await Promise.all(sends);
       },
     };
   }, [
