@@ -5,7 +5,7 @@ import { MAX_CHUNK_BYTES, type FileKind } from '../../contracts/commands';
 import type { CommandFailure, CommandResult } from '../../domain/commandResult';
 import type { SendCommand } from '../relay/relayClient';
 
-export const MAX_PENDING_CHUNK_COUNT = 4;
+const MAX_PENDING_CHUNK_COUNT = 4;
 
 /** A multiple of 3 bytes is a whole number of base64 characters, so chunks are plain slices. */
 export const CHUNK_SIZE_BYTES = MAX_CHUNK_BYTES - (MAX_CHUNK_BYTES % 3);
