@@ -8,6 +8,7 @@ export const phoneSettingsSchema = z.object({
   notifications: z.enum(['notDetermined', 'granted', 'denied']).default('notDetermined'),
   exactAlarms: z.enum(['granted', 'denied']).default('granted'),
   network: z.enum(['online', 'offline']).default('online'),
+  storage: z.enum(['working', 'stalled', 'failing']).default('working'),
   appState: z.enum(['foreground', 'background']).default('foreground'),
 });
 

@@ -1,9 +1,10 @@
 import { omit } from 'es-toolkit/object';
 
 import type { KeyValueStore } from '../../../src/platform/keyValueStore';
+import type { PreviewControls } from '../previewControls';
 
 /** All entries share one localStorage item, which makes each write atomic. */
-const STORAGE_KEY = 'glowsign.keyValueStore';
+export const STORAGE_KEY = 'glowsign.keyValueStore';
 
 function readEntries(): Record<string, string> {
   return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
@@ -13,12 +14,34 @@ function writeEntries(entries: Record<string, string>): void {
   localStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
 }
 
-export const keyValueStore: KeyValueStore = {
-  getAllKeys: async () => Object.keys(readEntries()),
-  async getMany(keys) {
-    const entries = readEntries();
-    return Object.fromEntries(keys.map(key => [key, entries[key] ?? null]));
-  },
-  setMany: async entries => writeEntries({ ...readEntries(), ...entries }),
-  removeMany: async keys => writeEntries(omit(readEntries(), keys)),
-};
+export function createKeyValueStore({ settings }: PreviewControls): KeyValueStore {
+  function waitForSettingsChange(): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = settings.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  /** Waits while the `storage` setting is `stalled`, and rejects when it is `failing`. */
+  async function runOperation<Result>(operation: () => Result): Promise<Result> {
+    while (settings.getState().storage === 'stalled') {
+      await waitForSettingsChange();
+    }
+    if (settings.getState().storage === 'failing') {
+      throw new Error('The storage setting of the preview is "failing".');
+    }
+    return operation();
+  }
+
+  return {
+    getAllKeys: () => runOperation(() => Object.keys(readEntries())),
+    async getMany(keys) {
+      const entries = await runOperation(readEntries);
+      return Object.fromEntries(keys.map(key => [key, entries[key] ?? null]));
+    },
+    setMany: entries => runOperation(() => writeEntries({ ...readEntries(), ...entries })),
+    removeMany: keys => runOperation(() => writeEntries(omit(readEntries(), keys))),
+  };
+}

@@ -7,7 +7,7 @@ import { dateTimePicker } from './dateTimePicker';
 import { createFileStore } from './fileStore';
 import { imagePicker } from './imagePicker';
 import { imageResizer } from './imageResizer';
-import { keyValueStore } from './keyValueStore';
+import { createKeyValueStore } from './keyValueStore';
 import { localeProvider } from './localeProvider';
 import { createAppStateMonitor, createNetworkMonitor } from './monitors';
 import { createNotifier } from './notifier';
@@ -28,7 +28,7 @@ export async function createPreviewDependencies(
     haptics: { triggerSelection: () => {} },
     imagePicker,
     imageResizer,
-    keyValueStore,
+    keyValueStore: createKeyValueStore(controls),
     localeProvider,
     networkMonitor: createNetworkMonitor(controls),
     notifier: createNotifier(controls, systemUi),

@@ -8,6 +8,7 @@ const SETTING_LABELS: Record<keyof PhoneSettings, string> = {
   notifications: 'Notifications',
   exactAlarms: 'Exact alarms',
   network: 'Network',
+  storage: 'Storage',
   appState: 'App',
 };
 
@@ -18,6 +19,9 @@ const VALUE_LABELS: Record<PhoneSettings[keyof PhoneSettings], string> = {
   notDetermined: 'Not asked yet',
   online: 'Connected',
   offline: 'No network',
+  working: 'Working',
+  stalled: 'Not responding',
+  failing: 'Failing',
   foreground: 'In the foreground',
   background: 'In the background',
 };
