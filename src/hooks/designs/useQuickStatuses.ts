@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuickStatus } from '../../domain/designs/quickStatus';
@@ -6,12 +6,21 @@ import { TEMPLATE_IDS, TEMPLATES } from '../../domain/designs/templates';
 import { useAppRuntime } from '../useAppRuntime';
 import { useStoredList } from './useStoredList';
 
+/** Keeps the renderer's start-up out of the screen's first frames. */
+const WARM_UP_DELAY_MS = 500;
+
 /** The built-in statuses at once, followed by the pinned designs when they have been loaded. */
 export function useQuickStatuses(deviceId: string): QuickStatus[] {
   const { t } = useTranslation('apply');
-  const { lists } = useAppRuntime().designs;
+  const runtime = useAppRuntime();
+  const { lists, warmUpRenderer } = runtime.designs;
   const pins = useStoredList(lists.pinnedStatuses, deviceId, items => items);
   const designs = useStoredList(lists.designs, deviceId, items => items);
+
+  useEffect(
+    () => runtime.foregroundClock.startTimer(warmUpRenderer, WARM_UP_DELAY_MS),
+    [runtime, warmUpRenderer],
+  );
 
   return useMemo(() => {
     const builtIn = TEMPLATE_IDS.map(

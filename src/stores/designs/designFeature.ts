@@ -1,6 +1,9 @@
+import { once } from 'es-toolkit/function';
+
 import { createRenderer, type Renderer } from '../../rendering/renderer';
 import { createFileCollector } from '../../services/designs/fileCollector';
 import { createThumbnails, type Thumbnails } from '../../services/designs/thumbnails';
+import { warmUpRenderer } from '../../services/designs/warmUpRenderer';
 import type { AppCore } from '../core/appCore';
 import { createDesignLibrary, type DesignLibrary } from './designLibrary';
 import { createDesignLists, type DesignLists } from './designLists';
@@ -33,6 +36,8 @@ export interface DesignFeature {
   /** Also removes the design's draft, pin and cached files. Files on the display stay. */
   deleteDesign(designId: string): Promise<boolean>;
   load(): Promise<void>;
+  /** Only the first call does any work. */
+  warmUpRenderer(): Promise<void>;
 }
 
 export function createDesignFeature(core: AppCore): DesignFeature {
@@ -86,6 +91,7 @@ export function createDesignFeature(core: AppCore): DesignFeature {
     thumbnails: createThumbnails(dependencies, renderer, collector),
     createFileLease: () => createFileLease(core, collector, leases),
     deleteDesign,
+    warmUpRenderer: once(() => warmUpRenderer(renderer)),
     async load() {
       core.addCleanup(
         foregroundClock.startTimer(collector.requestCollection, LAUNCH_COLLECTION_DELAY_MS),

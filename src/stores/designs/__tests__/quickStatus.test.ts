@@ -57,6 +57,16 @@ test('the first send waits for one chunk only', async () => {
   expect(listCommandTypes(app, startIndex)).toEqual(['uploadFile', 'showFile', 'setSolid']);
 });
 
+test('a send after the warm-up does not wait for the fonts', async () => {
+  const app = await startWithListing();
+  await app.runtime.designs.warmUpRenderer();
+  const readFonts = jest.spyOn(app.dependencies.assetReader, 'readFonts');
+
+  await sendContent(app, 'busy');
+
+  expect(readFonts).not.toHaveBeenCalled();
+});
+
 test('a repeated send starts with showFile and writes no file', async () => {
   const app = await startWithListing();
   await sendContent(app, 'busy');
