@@ -8,7 +8,6 @@ import { Pagination } from '../../components/Pagination';
 import { SearchField } from '../../components/SearchField';
 import type { Design } from '../../domain/designs/design';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { DesignGrid } from './grid/DesignGrid';
 import { TemplatesButton } from './templates/TemplatesButton';
@@ -24,7 +23,6 @@ interface DesignBrowserProps {
 /** The search field and one page of its results. */
 export function DesignBrowser({ deviceId, designs, scrollRef }: DesignBrowserProps): ReactElement {
   const { t } = useTranslation('designs');
-  const isLargeText = useIsLargeText();
   const { query, appliedQuery, matchCount, page, lastSavedAt, changeQuery, changePage } =
     useDesignSearch(designs);
   useAnnouncement(appliedQuery === '' ? null : t('resultCount', { count: matchCount }));
@@ -35,13 +33,14 @@ export function DesignBrowser({ deviceId, designs, scrollRef }: DesignBrowserPro
 
   return (
     <>
-      <View style={[styles.tools, !isLargeText && styles.row]}>
-        <View style={!isLargeText && styles.search}>
+      <View style={styles.tools}>
+        <View style={styles.search}>
           <SearchField label={t('search')} value={query} onChangeText={changeQuery} />
         </View>
         <TemplatesButton deviceId={deviceId} />
       </View>
       {matchCount === 0 ? (
+        // The wrapper keeps the message at the top, clear of the keyboard.
         <View>
           <EmptyState
             icon={SearchX}
@@ -59,7 +58,6 @@ export function DesignBrowser({ deviceId, designs, scrollRef }: DesignBrowserPro
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
+  tools: { flexDirection: 'row', gap: spacing.sm },
   search: { flex: 1 },
 });

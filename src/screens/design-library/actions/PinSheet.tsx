@@ -76,5 +76,5 @@ export function PinSheet({ design, onClose }: PinSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', paddingVertical: spacing.sm },
+  preview: { alignItems: 'center', paddingVertical: spacing.lg },
 });

@@ -56,8 +56,13 @@ export function QuickStatusSection({ deviceId }: { deviceId: string }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  // The link's 44-point target already provides the space above the title.
   section: { marginTop: -spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  // The link's 44-point target already provides the space around the title.
+  header: {
+    marginBottom: -spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   title: { flex: 1 },
 });

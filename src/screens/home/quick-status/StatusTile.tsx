@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { DesignThumbnail } from '../../../components/designs/DesignThumbnail';
@@ -8,28 +8,26 @@ import { TemplateThumbnail } from '../../../components/designs/TemplateThumbnail
 import { Spinner } from '../../../components/Spinner';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import type { QuickStatus } from '../../../domain/designs/quickStatus';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, spacing } from '../../../theme/metrics';
+import { radius } from '../../../theme/metrics';
 import { TileBadge } from './TileBadge';
-import { GRID_OVERHANG } from './TileGrid';
+import { TILE_INSET } from './useTileWidth';
 
 interface StatusTileProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
   status: QuickStatus;
+  /** From `useTileWidth`. */
+  width: number;
   isMarked: boolean;
   hasFailed?: boolean;
   untilText?: string | null;
 }
 
-const COLUMN_COUNT = 5;
-const LARGE_TEXT_COLUMN_COUNT = 3;
-const MAX_THUMBNAIL_WIDTH = 64;
 const RING_WIDTH = 2;
 const RING_GAP = 2;
 
-/** Place it in a `TileGrid`. */
 export function StatusTile({
   status,
+  width,
   isMarked,
   hasFailed = false,
   untilText,
@@ -37,10 +35,7 @@ export function StatusTile({
 }: StatusTileProps): ReactElement {
   const { t } = useTranslation('quickStatus');
   const styles = useStyles();
-  const columnCount = useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
-  const gridWidth = useWindowDimensions().width - 2 * (spacing.page - GRID_OVERHANG);
-  const tileWidth = Math.floor(gridWidth / columnCount);
-  const width = Math.min(tileWidth - spacing.md, MAX_THUMBNAIL_WIDTH);
+  const thumbnailWidth = Math.round(width - 2 * TILE_INSET);
   const { label } = status;
 
   return (
@@ -48,14 +43,18 @@ export function StatusTile({
       // A pinned design can have the same name as a built-in status.
       label={status.type === 'pinned' ? t('pinnedLabel', { name: label }) : label}
       {...touchableProps}
-      style={[styles.tile, { width: tileWidth }]}
+      style={[styles.tile, { width }]}
     >
       <View style={[styles.ring, isMarked && styles.marked, hasFailed && styles.failed]}>
         <View style={styles.thumbnail}>
           {status.type === 'pinned' ? (
-            <DesignThumbnail design={status.design} style={{ width }} />
+            <DesignThumbnail design={status.design} style={{ width: thumbnailWidth }} />
           ) : (
-            <TemplateThumbnail templateId={status.id} width={width} untilText={untilText} />
+            <TemplateThumbnail
+              templateId={status.id}
+              width={thumbnailWidth}
+              untilText={untilText}
+            />
           )}
           <View style={[styles.overlay, touchableProps.isBusy && styles.dimmed]}>
             {touchableProps.isBusy && <Spinner tone="onPrimary" />}
@@ -64,10 +63,10 @@ export function StatusTile({
         {(isMarked || hasFailed) && <TileBadge isError={hasFailed} />}
       </View>
       <AppText
-        variant={isMarked ? 'smallStrong' : 'small'}
+        variant="small"
         tone={isMarked ? 'blue' : 'secondary'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={status.type === 'pinned' ? 1 : 2}
         style={styles.label}
       >
         {label}

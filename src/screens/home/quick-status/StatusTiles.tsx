@@ -9,7 +9,8 @@ import { useSendingContentId } from '../../../hooks/designs/useSendingContentId'
 import { useAppRuntime } from '../../../hooks/useAppRuntime';
 import { useCanSend } from '../../../hooks/useAvailability';
 import { StatusTile } from './StatusTile';
-import { TileGrid } from './TileGrid';
+import { TileRow } from './TileRow';
+import { useTileWidth } from './useTileWidth';
 
 interface StatusTilesProps {
   deviceId: string;
@@ -21,6 +22,7 @@ export function StatusTiles({ deviceId, statuses, onOpenOptions }: StatusTilesPr
   const { t } = useTranslation('quickStatus');
   const { dependencies, designs } = useAppRuntime();
   const { sendQuickStatus } = useSendDesign(deviceId);
+  const tileWidth = useTileWidth(statuses.length);
   const canSend = useCanSend(deviceId);
   const displayed = useDisplayedContent(deviceId);
   const sendingId = useSendingContentId(deviceId);
@@ -43,13 +45,14 @@ export function StatusTiles({ deviceId, statuses, onOpenOptions }: StatusTilesPr
   }
 
   return (
-    <TileGrid>
+    <TileRow>
       {statuses.map(status => {
         const isDisplayed = status.id === displayed?.contentId;
         return (
           <StatusTile
             key={status.id}
             status={status}
+            width={tileWidth}
             isMarked={isDisplayed}
             aria-selected={isDisplayed}
             untilText={isDisplayed ? displayed.untilText : null}
@@ -63,6 +66,6 @@ export function StatusTiles({ deviceId, statuses, onOpenOptions }: StatusTilesPr
           />
         );
       })}
-    </TileGrid>
+    </TileRow>
   );
 }

@@ -20,8 +20,8 @@ export function TileBadge({ isError }: { isError: boolean }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
-    top: -7,
-    right: -7,
+    top: -6,
+    right: -6,
     padding: 2,
     borderWidth: 2,
     borderColor: colors.page,

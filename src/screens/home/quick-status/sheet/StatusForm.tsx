@@ -8,9 +8,8 @@ import { ErrorMessage } from '../../../../components/ErrorMessage';
 import type { Design } from '../../../../domain/designs/design';
 import type { QuickStatus } from '../../../../domain/designs/quickStatus';
 import { useDependencies } from '../../../../hooks/useDependencies';
-import { StatusTile } from '../StatusTile';
-import { TileGrid } from '../TileGrid';
 import { AllDisplaysSwitch } from './AllDisplaysSwitch';
+import { StatusPicker } from './StatusPicker';
 import { UntilField } from './UntilField';
 import { getDefaultChoice, getUntilTime } from './untilTime';
 import { useOnlineDeviceIds } from './useOnlineDeviceIds';
@@ -51,18 +50,7 @@ export function StatusForm({
 
   return (
     <>
-      <TileGrid role="radiogroup" aria-label={t('title')}>
-        {statuses.map(option => (
-          <StatusTile
-            key={option.id}
-            role="radio"
-            status={option}
-            isMarked={option.id === status.id}
-            aria-checked={option.id === status.id}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </TileGrid>
+      <StatusPicker statuses={statuses} value={status} onChange={setStatus} />
       <UntilField value={untilChoice} onChange={setUntilChoice} />
       <AllDisplaysSwitch
         onlineIds={onlineIds}

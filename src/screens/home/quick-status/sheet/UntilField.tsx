@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Chip } from '../../../../components/Chip';
 import { DateTimeField } from '../../../../components/date-time/DateTimeField';
+import { FieldLayout } from '../../../../components/FieldLayout';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { useFormatTime } from '../../../../hooks/useFormatTime';
 import { spacing } from '../../../../theme/metrics';
-import { DURATIONS_MIN, getUntilTime, type UntilChoice, type UntilOption } from './untilTime';
+import { UntilOptionButton } from './UntilOptionButton';
+import { addMinutes, DURATIONS_MIN, getUntilTime, type UntilChoice } from './untilTime';
 
 interface UntilFieldProps {
   value: UntilChoice;
   onChange: (value: UntilChoice) => void;
 }
 
-const OPTIONS: readonly UntilOption[] = [...DURATIONS_MIN, 'chosen', 'none'];
+const OTHER_OPTIONS = ['chosen', 'none'] as const;
 const MINUTE_MS = 60_000;
 
 export function UntilField({ value, onChange }: UntilFieldProps): ReactElement {
@@ -33,22 +33,22 @@ export function UntilField({ value, onChange }: UntilFieldProps): ReactElement {
     return t(isToday ? 'until.today' : 'until.tomorrow', { time: formatTime(untilTime) });
   }
 
-  function getOptionLabel(option: UntilOption): string {
-    return typeof option === 'number'
-      ? t('until.minutes', { count: option })
-      : t(`until.${option}`);
-  }
-
   return (
-    <View style={styles.field}>
-      <AppText variant="captionStrong" tone="secondary">
-        {t('until.label')}
-      </AppText>
+    <FieldLayout label={t('until.label')} hint={describeChoice()}>
       <View role="radiogroup" aria-label={t('until.label')} style={styles.options}>
-        {OPTIONS.map(option => (
-          <Chip
+        {DURATIONS_MIN.map(option => (
+          <UntilOptionButton
             key={option}
-            label={getOptionLabel(option)}
+            label={t('until.minutes', { count: option })}
+            endTime={formatTime(addMinutes(currentTime, option))}
+            isSelected={option === value.option}
+            onPress={() => onChange({ ...value, option })}
+          />
+        ))}
+        {OTHER_OPTIONS.map(option => (
+          <UntilOptionButton
+            key={option}
+            label={t(`until.${option}`)}
             isSelected={option === value.option}
             onPress={() => onChange({ ...value, option })}
           />
@@ -62,14 +62,10 @@ export function UntilField({ value, onChange }: UntilFieldProps): ReactElement {
           onChange={chosenTime => onChange({ ...value, chosenTime })}
         />
       )}
-      <AppText variant="caption" tone="secondary">
-        {describeChoice()}
-      </AppText>
-    </View>
+    </FieldLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

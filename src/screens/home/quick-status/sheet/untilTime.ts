@@ -15,6 +15,10 @@ export function getDefaultChoice(currentTime: number): UntilChoice {
   return { option: 30, chosenTime: moment(currentTime).add(2, 'hours').startOf('hour').valueOf() };
 }
 
+export function addMinutes(time: number, durationMin: number): number {
+  return moment(time).add(durationMin, 'minutes').valueOf();
+}
+
 /** A chosen time of day that has passed means tomorrow. */
 export function getUntilTime(
   { option, chosenTime }: UntilChoice,
@@ -24,7 +28,7 @@ export function getUntilTime(
     return undefined;
   }
   if (option !== 'chosen') {
-    return moment(currentTime).add(option, 'minutes').valueOf();
+    return addMinutes(currentTime, option);
   }
   const chosen = moment(chosenTime);
   const timeOfDay = { hour: chosen.hour(), minute: chosen.minute(), second: 0, millisecond: 0 };

@@ -1,7 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../../../components/toast/useToast';
 import type { QuickStatus } from '../../../../domain/designs/quickStatus';
 import { useSendDesign } from '../../../../hooks/designs/useSendDesign';
+import { useAppRuntime } from '../../../../hooks/useAppRuntime';
 import type { DeviceResult } from './DeviceResultRow';
 
 /** One status sent to several devices. */
@@ -22,10 +25,26 @@ export interface BroadcastControls {
 const SENDING: DeviceResult = { status: 'sending' };
 
 export function useBroadcast(currentDeviceId: string): BroadcastControls {
+  const { t } = useTranslation('quickStatus');
+  const { devices } = useAppRuntime();
+  const { showError } = useToast();
   const { sendQuickStatusToDevices } = useSendDesign(currentDeviceId);
   const [broadcast, setBroadcast] = useState<Broadcast | null>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function recordResult(entry: Broadcast['results'][number]): void {
+    // A timeout can arrive after the user has closed the list of results.
+    if (!isMounted.current && entry.result.status === 'failed') {
+      const nickname = devices.store.getState().devices[entry.deviceId]?.nickname;
+      showError(t('results.lateFailure', { nickname }));
+    }
     setBroadcast(
       current =>
         current && {
