@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -16,6 +16,9 @@ interface SegmentedControlProps<Value extends string> {
 
 const INDICATOR_INSET = 3;
 
+/** iOS has no trait for `tab` or `tablist`; VoiceOver reads the children of a `tabbar` as tabs. */
+const CONTAINER_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -29,7 +32,7 @@ export function SegmentedControl<Value extends string>({
   const slideStyle = useAnimatedStyle(() => ({ left: `${position.get() * segmentPercent}%` }));
 
   return (
-    <View role="tablist" style={styles.track}>
+    <View accessibilityRole={CONTAINER_ROLE} collapsable={false} style={styles.track}>
       <Animated.View style={[styles.slide, { width: `${segmentPercent}%` }, slideStyle]}>
         <View style={styles.indicator} />
       </Animated.View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { durationsMs, radius, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -45,6 +46,8 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  // Neither platform maps the `dialog` role, so nothing else says that a sheet has opened.
+  useAnnouncement(title);
 
   function handleDraggedClosed(): void {
     onClose();
@@ -57,6 +60,7 @@ function SheetPanel({
       <Backdrop label={t('close')} onPress={onClose} />
       <Animated.View
         exiting={SlideOutDown.duration(durationsMs.normal)}
+        // A prop, because the browser loses `box-none` from the style of an animated view.
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 import { getTextColor, type TextTone } from './AppText';
@@ -11,5 +11,10 @@ interface SpinnerProps {
 
 /** Decorative: the adjacent text or the control's busy state tells a screen reader the same. */
 export function Spinner({ tone = 'secondary', size = 'small' }: SpinnerProps): ReactElement {
-  return <ActivityIndicator aria-hidden size={size} color={getTextColor(useTheme(), tone)} />;
+  // ActivityIndicator ignores `aria-hidden` on both platforms.
+  return (
+    <View aria-hidden>
+      <ActivityIndicator size={size} color={getTextColor(useTheme(), tone)} />
+    </View>
+  );
 }

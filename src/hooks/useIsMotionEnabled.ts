@@ -1,8 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { noop } from 'es-toolkit/function';
-import { useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+import { useIsReduceMotionOn } from './useIsReduceMotionOn';
 
 /** Unlike `useIsFocused`, this also works outside the navigator, where sheets render. */
 function useIsScreenFocused(): boolean {
@@ -18,17 +17,6 @@ function useIsScreenFocused(): boolean {
     [navigation],
   );
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
-/** Reanimated reads the setting once, at launch, so later changes come from AccessibilityInfo. */
-function useIsReduceMotionOn(): boolean {
-  const [isOn, setIsOn] = useState(useReducedMotion());
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsOn, noop);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsOn);
-    return () => subscription.remove();
-  }, []);
-  return isOn;
 }
 
 /** Whether a looping animation should run: its screen is in front and Reduce Motion is off. */

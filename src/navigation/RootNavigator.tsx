@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsReduceMotionOn } from '../hooks/useIsReduceMotionOn';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { AddDeviceScreen } from '../screens/add-device/AddDeviceScreen';
@@ -30,13 +30,13 @@ function getDeviceRouteId({ params }: { params: { deviceId: string } }): string 
 }
 
 export function RootNavigator(): ReactElement {
-  const isMotionReduced = useReducedMotion();
+  const isReduceMotionOn = useIsReduceMotionOn();
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
         cardStyle: CARD_STYLE,
-        ...(isMotionReduced && { animation: 'none' }),
+        ...(isReduceMotionOn && { animation: 'none' }),
       }}
     >
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

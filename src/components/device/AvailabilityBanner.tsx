@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { isOffline } from '../../domain/availability';
 import { useAvailability } from '../../hooks/useAvailability';
 import { Banner } from '../Banner';
+import { useRecoveryAnnouncement } from './useRecoveryAnnouncement';
 
 /** Explains why the controls are disabled. It belongs in the `banner` slot of Screen. */
 export function AvailabilityBanner({ deviceId }: { deviceId: string }): ReactElement | null {
   const { t } = useTranslation('commands');
   const navigation = useNavigation();
   const availability = useAvailability(deviceId);
+  useRecoveryAnnouncement(availability);
 
   if (isOffline(availability)) {
     return (

@@ -24,7 +24,7 @@ export function Viewfinder({ children, hasError }: ViewfinderProps): ReactElemen
   return (
     <View style={styles.viewfinder}>
       <View style={StyleSheet.absoluteFill}>{children}</View>
-      <View pointerEvents="none">
+      <View style={styles.marks}>
         <Svg width={FRAME_SIZE} height={FRAME_SIZE}>
           <Path
             d={CORNER_MARKS_PATH}
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
     borderColor: hardwareColors.bezelHighlight,
     backgroundColor: hardwareColors.screen,
   },
+  marks: { pointerEvents: 'none' },
 });

@@ -2,7 +2,6 @@ import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../../contracts/deviceState';
@@ -12,6 +11,7 @@ import {
   marqueeSpeedRule,
   messageRule,
 } from '../../../domain/plugins/settingRules';
+import { useIsReduceMotionOn } from '../../../hooks/useIsReduceMotionOn';
 import { faceColors } from '../../../theme/faceColors';
 import { FaceFrame } from '../faces/FaceFrame';
 import { FaceText } from '../faces/FaceText';
@@ -38,12 +38,12 @@ function Bulbs(): ReactElement {
 
 function MarqueeFace({ settings }: FaceProps<MarqueeSettings>): ReactElement {
   const { t } = useTranslation('plugins');
-  const isMotionReduced = useReducedMotion();
+  const isReduceMotionOn = useIsReduceMotionOn();
   const text = settings.text.trim() || t('marquee.facePlaceholder');
   return (
     <FaceFrame background="magenta">
       <Bulbs />
-      {isMotionReduced ? (
+      {isReduceMotionOn ? (
         <FaceText size={36} weight="extraBold" color={faceColors.text} lineCount={4}>
           {text}
         </FaceText>
