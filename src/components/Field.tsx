@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { countCharacters, truncateText } from '../domain/text';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme/metrics';
 import { fonts } from '../theme/typography';
 import { AppText } from './AppText';
@@ -50,9 +51,22 @@ export function Field({
 }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const { value, multiline } = inputProps;
   const visibleLabel = isOptional ? t('field.optional', { label }) : label;
   const counterValues = { length: countCharacters(value), maxLength };
+  // With large text it goes under the frame, because it would take a third of the input's width.
+  const counter = maxLength !== undefined && !isCounterHidden && (
+    <AppText
+      variant="caption"
+      tone="secondary"
+      align="right"
+      aria-label={t('field.counterLabel', counterValues)}
+      style={multiline && !isLargeText && styles.multilineCounter}
+    >
+      {t('field.counter', counterValues)}
+    </AppText>
+  );
 
   return (
     <FieldLayout
@@ -87,18 +101,10 @@ export function Field({
             style,
           ]}
         />
-        {maxLength !== undefined && !isCounterHidden && (
-          <AppText
-            variant="caption"
-            tone="secondary"
-            aria-label={t('field.counterLabel', counterValues)}
-            style={multiline && styles.multilineCounter}
-          >
-            {t('field.counter', counterValues)}
-          </AppText>
-        )}
+        {!isLargeText && counter}
         {trailing}
       </InputFrame>
+      {isLargeText && counter}
     </FieldLayout>
   );
 }

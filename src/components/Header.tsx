@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { sizes, spacing } from '../theme/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -16,9 +18,6 @@ interface HeaderProps {
   variant?: 'centered' | 'leading' | 'large';
 }
 
-/** The header is pinned, so its text scales less than body text. */
-const MAX_HEADER_FONT_SCALE = 1.4;
-
 export function Header({
   title,
   subtitle,
@@ -28,9 +27,9 @@ export function Header({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const isCentered = variant === 'centered';
+  const titleLineCount = useIsLargeText() ? 2 : 1;
   const textProps = {
     align: isCentered ? 'center' : 'auto',
-    numberOfLines: 1,
     maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
   } as const;
 
@@ -39,11 +38,16 @@ export function Header({
       {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
       {!onBack && isCentered && <View style={styles.side} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant={variant === 'large' ? 'title' : 'heading'} {...textProps}>
+        <AppText
+          role="heading"
+          variant={variant === 'large' ? 'title' : 'heading'}
+          numberOfLines={titleLineCount}
+          {...textProps}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary" {...textProps}>
+          <AppText variant="caption" tone="secondary" numberOfLines={1} {...textProps}>
             {subtitle}
           </AppText>
         ) : null}

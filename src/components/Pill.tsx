@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/colors';
 import { radius, spacing } from '../theme/metrics';
 import { fonts } from '../theme/typography';
@@ -27,13 +28,14 @@ export function Pill({
   ...viewProps
 }: PillProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].background;
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
     <View {...viewProps} style={[styles.pill, { backgroundColor }, style]}>
       {icon ? <Icon icon={icon} size={14} tone={tone} /> : leading}
       <AppText
         variant="smallStrong"
         tone={tone}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         style={[styles.label, isMono && styles.mono]}
       >
         {label}

@@ -22,6 +22,8 @@ export interface RowProps extends Omit<TouchableProps, 'label' | 'children'> {
   icon?: LucideIcon;
   iconTone?: Tone;
   leading?: ReactNode;
+  /** With large text, puts `leading` under the texts, which need its width. */
+  isLeadingWide?: boolean;
   /** Decoration inside the pressable area. It replaces the chevron. */
   trailing?: ReactNode;
   /** A control beside the pressable area, which a screen reader reaches separately. */
@@ -42,6 +44,7 @@ export function Row({
   icon,
   iconTone,
   leading,
+  isLeadingWide = false,
   trailing,
   action,
   onPress,
@@ -51,6 +54,8 @@ export function Row({
   ...touchableProps
 }: RowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isLeadingBelow = isLargeText && isLeadingWide;
+  const mainStyle = [styles.main, isLargeText && styles.largeTextMain, style];
   const valueText = value !== undefined && (
     <AppText
       variant={isValueMono ? 'mono' : 'body'}
@@ -62,7 +67,7 @@ export function Row({
   );
   const content = (
     <>
-      {icon ? <IconBox icon={icon} tone={iconTone} /> : leading}
+      {icon ? <IconBox icon={icon} tone={iconTone} /> : !isLeadingBelow && leading}
       <View style={styles.texts}>
         <AppText variant={titleVariant} tone={titleTone}>
           {title}
@@ -73,6 +78,7 @@ export function Row({
           </AppText>
         ) : null}
         {isLargeText && valueText}
+        {isLeadingBelow && <View style={styles.below}>{leading}</View>}
       </View>
       {!isLargeText && valueText}
       {trailing}
@@ -81,19 +87,19 @@ export function Row({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
       {onPress ? (
         <Touchable
           label={label}
           feedback="fade"
           onPress={onPress}
           {...touchableProps}
-          style={[styles.main, style]}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={[styles.main, style]}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -103,7 +109,9 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -111,7 +119,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  // An action that would leave the texts less than this width moves under them.
+  largeTextRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  largeTextMain: { flexBasis: 220 },
   texts: { flex: 1 },
+  below: { alignItems: 'flex-start', marginTop: spacing.sm },
   value: { maxWidth: '60%', textAlign: 'right' },
   action: { maxWidth: '50%', paddingRight: 10, paddingVertical: 6 },
 });

@@ -10,6 +10,8 @@ export const fonts = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** A header is pinned, so its text scales less than body text. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export const typography = {
   display: {

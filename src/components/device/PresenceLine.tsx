@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOffline } from '../../domain/availability';
 import { useAvailability } from '../../hooks/useAvailability';
 import { usePresenceText, type PresenceTextStyle } from '../../hooks/usePresenceText';
+import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { StatusDot } from '../StatusDot';
 
@@ -23,7 +24,12 @@ export function PresenceLine({ deviceId, textStyle }: PresenceLineProps): ReactE
         status={availability === 'online' ? 'online' : unavailableStatus}
         testID="presence-dot"
       />
-      <AppText variant="caption" tone="secondary" style={styles.text}>
+      <AppText
+        variant="caption"
+        tone="secondary"
+        maxFontSizeMultiplier={textStyle === 'header' ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>

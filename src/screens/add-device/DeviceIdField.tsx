@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { formatDeviceIdEdit } from '../../domain/deviceId';
@@ -12,6 +12,10 @@ interface DeviceIdFieldProps {
   onSubmit: () => void;
 }
 
+/** The width of a whole ID at font scale 1, and the page, card and frame padding around it. */
+const ID_WIDTH = 200;
+const HORIZONTAL_PADDING = 108;
+
 export function DeviceIdField({
   value,
   error,
@@ -19,6 +23,8 @@ export function DeviceIdField({
   onSubmit,
 }: DeviceIdFieldProps): ReactElement {
   const { t } = useTranslation('pairing');
+  // The ID grows only while all of it is visible, so that it can be compared with the PC's.
+  const maxFontScale = Math.max(1, (useWindowDimensions().width - HORIZONTAL_PADDING) / ID_WIDTH);
   const [selection, setSelection] = useState<{ start: number; end: number }>();
 
   // The selection is controlled for one commit only, so that the user can still move the cursor.
@@ -36,6 +42,7 @@ export function DeviceIdField({
     <Field
       isMono
       isLarge
+      maxFontSizeMultiplier={maxFontScale}
       label={t('deviceId')}
       placeholder={t('deviceIdPlaceholder')}
       hint={t('deviceIdHint')}

@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useNickname } from '../../hooks/useDevices';
 import { sizes, spacing } from '../../theme/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography';
 import { DeviceSwitcher } from './DeviceSwitcher';
 
 export function HomeHeader({ deviceId }: { deviceId: string }): ReactElement {
@@ -32,7 +33,7 @@ export function HomeHeader({ deviceId }: { deviceId: string }): ReactElement {
           <AppText
             variant="title"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.title}
           >
             {nickname}

@@ -52,9 +52,12 @@ export const PatternRow = memo(function PatternRowView({
       subtitleTone={failureText === null ? 'secondary' : 'red'}
       aria-selected={isSelected}
       isDisabled={isDisabled}
+      // Android otherwise fades each child separately, and the LEDs show through their mask.
+      needsOffscreenAlphaCompositing
       hasChevron={false}
       onPress={() => onSelect(pattern.id)}
       leading={<LedStrip leds={pattern.steps} width={stripWidth} />}
+      isLeadingWide
       trailing={isSelected && selectedMark}
       action={
         failureText !== null && (
