@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { TEST_DEVICE_IDS } from '../../../dev/mock-relay/testDevices';
 import type { PhoneSettings } from '../../../dev/preview/previewControls';
@@ -30,14 +30,36 @@ export async function openApp(
   }
 }
 
-/** Pairs a display from Welcome and resolves on its Home screen. */
-export async function pairDevice(page: Page, options: PairingOptions = {}): Promise<void> {
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** A sheet covers the centre of its backdrop, but never the corner. */
+export function closeSheet(page: Page): Promise<void> {
+  return getButton(page, 'Close').click({ position: { x: 8, y: 8 } });
+}
+
+async function submitDeviceId(page: Page, options: PairingOptions): Promise<void> {
   const { deviceId = TEST_DEVICE_IDS.normal, nickname = 'Office' } = options;
-  await page.getByRole('button', { name: 'Enter ID', exact: true }).click();
   await page.getByRole('textbox', { name: 'Device ID' }).fill(deviceId);
   await page.getByRole('textbox', { name: 'Nickname' }).fill(nickname);
-  await page.getByRole('button', { name: 'Add device', exact: true }).last().click();
+  await getButton(page, 'Add device').last().click();
+  await getButton(page, /^Switch device/).waitFor();
   await page.getByText('Online', { exact: true }).filter({ visible: true }).first().waitFor();
+}
+
+/** Pairs a display from Welcome and resolves on its Home screen. */
+export async function pairDevice(page: Page, options: PairingOptions = {}): Promise<void> {
+  await getButton(page, 'Enter ID').click();
+  await submitDeviceId(page, options);
+}
+
+/** Pairs a display from the Home screen of another, and resolves on the new Home screen. */
+export async function pairAnotherDevice(page: Page, options: PairingOptions): Promise<void> {
+  await getButton(page, /^Switch device/).click();
+  await getButton(page, 'Add another device').click();
+  await page.getByRole('tab', { name: 'Enter ID' }).click();
+  await submitDeviceId(page, options);
 }
 
 export function setPhoneSettings(page: Page, settings: Partial<PhoneSettings>): Promise<void> {

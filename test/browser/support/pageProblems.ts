@@ -2,12 +2,14 @@ import type { Page } from '@playwright/test';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
+/** None of these comes from the app's code, and none is logged on a phone. */
 const EXPECTED_CONSOLE_MESSAGES = [
   // Chromium logs each failed attempt while a test has the relay stopped.
   /^WebSocket connection to 'ws:\/\/127\.0\.0\.1:\d+\/' failed/,
-  // React Navigation passes this prop, which only react-native-web deprecates.
+  // Every card of React Navigation's stack has this prop, which only react-native-web deprecates.
   /^props\.pointerEvents is deprecated/,
-  // The bottom sheet's browser build logs this for each text input in a sheet.
+  // BottomSheetTextInput looks up its own handle with a helper that, in the browser, expects a
+  // scroll view. A plain TextInput would not move the sheet above the phone's keyboard.
   /could not find scrollable ref/,
 ];
 
