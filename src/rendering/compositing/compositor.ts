@@ -1,5 +1,5 @@
-import { type SkCanvas, Skia } from '@shopify/react-native-skia';
-import { compact, uniq } from 'es-toolkit/array';
+import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+import { compact, takeWhile, uniq } from 'es-toolkit/array';
 
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../contracts/deviceState';
 import type { Scene } from '../../domain/designs/design';
@@ -41,15 +41,31 @@ export function createCompositor(
   const backgroundColors = background.type === 'color' ? [background.color] : [];
   const textColors = elements.flatMap(element => (element.kind === 'text' ? [element.color] : []));
 
-  function* drawFrame(timeMs: number): Task<void> {
-    canvas.clear(Skia.Color(backgroundColors[0] ?? '#000000'));
-    for (const layer of layers) {
+  // The layers below the first GIF are the same in every frame, so they are drawn once.
+  const backdropLayers = takeWhile(layers, layer => !layer.source?.delaysMs);
+  const frameLayers = layers.slice(backdropLayers.length);
+  let backdrop: SkImage | null = null;
+
+  function* drawLayers(layersToDraw: Layer[], timeMs: number): Task<void> {
+    for (const layer of layersToDraw) {
       if (layer.source) {
         yield* layer.source.seek(timeMs);
       }
       drawLayer(canvas, layer);
       yield;
     }
+  }
+
+  function* drawFrame(timeMs: number): Task<void> {
+    if (backdrop) {
+      canvas.drawImage(backdrop, 0, 0);
+    } else {
+      canvas.clear(Skia.Color(backgroundColors[0] ?? '#000000'));
+      yield* drawLayers(backdropLayers, timeMs);
+      // Clearing is faster than copying a plain colour.
+      backdrop = backdropLayers.length > 0 ? resources.add(surface.makeImageSnapshot()) : null;
+    }
+    yield* drawLayers(frameLayers, timeMs);
   }
 
   return {

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { sum, sumBy } from 'es-toolkit/math';
 
 import type { Task } from '../task';
 import { type ColorBox, measureBox, splitBox, type WeightedColors } from './colorBox';
@@ -11,7 +11,7 @@ export interface Palette {
   exactColors: PackedColor[];
   /** The means that stand for all other colours. */
   averagedColors: PackedColor[];
-  /** The mean squared RGB distance between a sample and its entry. */
+  /** The mean squared RGB distance between the other colours and their means. */
   meanError: number;
 }
 
@@ -64,6 +64,6 @@ export function* buildPalette(
   return {
     exactColors,
     averagedColors: boxes.map(box => box.meanColor),
-    meanError: sumBy(boxes, box => box.error) / sampleCount,
+    meanError: sumBy(boxes, box => box.error) / sum(samples.weights),
   };
 }

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import type { Palette } from './buildPalette';
 import { createColorSearch } from './colorSearch';
 import { type PackedColor, packColor, RGB_MASK } from './packedColor';
@@ -21,12 +23,20 @@ export interface ColorMap {
 
 // These are multiples of the palette's mean error, so a lossless palette stays lossless.
 /** The error that similar colours may add by sharing one entry. */
-const CELL_TOLERANCE = 0.15;
+const CELL_TOLERANCE = 0.3;
 /** The error that one pixel may add by taking its alternative index. */
-const ALTERNATIVE_TOLERANCE = 3;
+const ALTERNATIVE_TOLERANCE = 2.5;
 
-function chooseCellSize(meanError: number): number {
-  return [8, 4, 2].find(size => (size * size - 1) / 4 <= meanError * CELL_TOLERANCE) ?? 1;
+function getCellMask(cellSize: number): number {
+  return RGB_MASK - packColor(cellSize - 1, cellSize - 1, cellSize - 1);
+}
+
+/** Returns the side of the largest colour cube that is precise enough and separates exact colours. */
+function chooseCellSize({ meanError, exactColors }: Palette): number {
+  const isAcceptable = (cellSize: number): boolean =>
+    (cellSize ** 2 - 1) / 4 <= meanError * CELL_TOLERANCE &&
+    uniqBy(exactColors, color => color & getCellMask(cellSize)).length === exactColors.length;
+  return [8, 4, 2].find(isAcceptable) ?? 1;
 }
 
 function packEntry(index: number, alternativeIndex: number = index): number {
@@ -34,8 +44,8 @@ function packEntry(index: number, alternativeIndex: number = index): number {
 }
 
 export function createColorMap(palette: Palette, maxColorCount: number): ColorMap {
-  const cellSize = chooseCellSize(palette.meanError);
-  const mask = RGB_MASK - packColor(cellSize - 1, cellSize - 1, cellSize - 1);
+  const cellSize = chooseCellSize(palette);
+  const mask = getCellMask(cellSize);
   const cellCenter = packColor(cellSize >> 1, cellSize >> 1, cellSize >> 1);
   const tolerance = palette.meanError * ALTERNATIVE_TOLERANCE;
   // Indexing by the masked pixel needs no arithmetic. Only the pages in use take up memory.
@@ -49,8 +59,7 @@ export function createColorMap(palette: Palette, maxColorCount: number): ColorMa
   }
 
   function addExactColor(color: PackedColor): number {
-    const entry = packEntry(addColor(color));
-    return (lookupTable[color & mask] ||= entry);
+    return (lookupTable[color & mask] = packEntry(addColor(color)));
   }
 
   function resolveEntry(pixel: number): number {

@@ -105,6 +105,14 @@ describe('with more colours', () => {
     expect(getPixelColor(frames[0]!, 5, 5)).toBe('#636281');
   });
 
+  it('keeps two almost equal flat colours apart', async () => {
+    const frame = createFrame((x, y) => (y < 20 ? 0xf8f8f8 + 3 * (y & 1) : getGradientColor(x, y)));
+
+    const { frames } = decodeGif((await encode([frame])).bytes);
+
+    expect([0, 1].map(y => getPixelColor(frames[0]!, 5, y))).toEqual(['#F8F8F8', '#FBF8F8']);
+  });
+
   it('keeps every channel close to the source across a scene cut', async () => {
     const frames = [
       createFrame(getGradientColor),
