@@ -39,7 +39,8 @@ export function BaseInput({
   // An overlay receives props one commit late. Rendering the stale `value` in that commit would
   // rewrite the native text and move the cursor, so the typed text stands in for it.
   const [typedText, setTypedText] = useState<string | null>(null);
-  useEffect(() => setTypedText(null), [typedText]);
+  // The effect can run after the next keystroke, whose text it must not clear.
+  useEffect(() => setTypedText(current => (current === typedText ? null : current)), [typedText]);
 
   function handleChangeText(text: string): void {
     if (overlayKind !== null) {

@@ -28,7 +28,11 @@ export function DeviceIdField({
   const [selection, setSelection] = useState<{ start: number; end: number }>();
 
   // The selection is controlled for one commit only, so that the user can still move the cursor.
-  useEffect(() => setSelection(undefined), [selection]);
+  // The effect can run after the next keystroke, whose selection it must not clear.
+  useEffect(
+    () => setSelection(current => (current === selection ? undefined : current)),
+    [selection],
+  );
 
   function handleChangeText(editedText: string): void {
     const { text, cursorIndex } = formatDeviceIdEdit(value, editedText);
