@@ -42,7 +42,7 @@ export function PluginRow({ deviceId, plugin, isOpen, onOpen }: PluginRowProps):
   const failure = isCommandFailure(command) ? describeFailure(command) : null;
   const canRetry = failure !== null && form.refusedFieldName === null;
   const badge = displayed && t(isOffline(availability) ? 'lastShown' : 'onDisplay');
-  // Large text leaves no room for the badge beside the name.
+  // Large text leaves no room for the badge or a chevron beside the name.
   const subtitle = failure ?? (badge && isLargeText ? `${badge} · ${summary}` : summary);
   // An open sheet announces the failure itself.
   useAnnouncement(isOpen ? null : failure);
@@ -69,6 +69,7 @@ export function PluginRow({ deviceId, plugin, isOpen, onOpen }: PluginRowProps):
       subtitleTone={failure === null ? 'secondary' : 'red'}
       label={[name, failure ?? summary, badge].filter(Boolean).join(', ')}
       aria-busy={command.status === 'pending'}
+      hasChevron={isLargeText ? false : undefined}
       onPress={onOpen}
       leading={
         <View aria-hidden>
