@@ -31,6 +31,25 @@ function findTouchedBox(content: CanvasContent, points: Point[]): ElementBox | u
   return selected && topmost && getArea(selected) <= getArea(topmost) ? selected : topmost;
 }
 
+/**
+ * Two fingers rarely fit on a small element, so one on it, or one on each side, is enough. When they
+ * touch nothing, they manipulate the selection.
+ */
+function findPinchedBox(
+  content: CanvasContent,
+  selected: ElementBox | undefined,
+  first: Point,
+  second: Point,
+): ElementBox | undefined {
+  'worklet';
+  const fingers = [first, second];
+  // Pinching a selected photo must not catch a caption that happens to lie between the fingers.
+  const isSelectedTouched =
+    selected && fingers.some(point => containsPoint(selected, point, content.touchSize));
+  const points = isSelectedTouched ? fingers : [first, second, getMidpoint(first, second)];
+  return findTouchedBox(content, points) ?? selected;
+}
+
 /** Decides which element the fingers at `points` manipulate. */
 export function findGestureTarget(content: CanvasContent, points: Point[]): GestureTarget | null {
   'worklet';
@@ -42,10 +61,8 @@ export function findGestureTarget(content: CanvasContent, points: Point[]): Gest
   if (!second && selected && isOnHandle(selected, first, content.touchSize)) {
     return { box: selected, isHandle: true };
   }
-  // Two fingers rarely fit on a small element: one on it, or one on each side, is enough. When
-  // they touch nothing, they manipulate the selection.
   const box = second
-    ? findTouchedBox(content, [first, second, getMidpoint(first, second)]) ?? selected
+    ? findPinchedBox(content, selected, first, second)
     : findTouchedBox(content, [first]);
   return box ? { box, isHandle: false } : null;
 }

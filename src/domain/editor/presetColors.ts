@@ -2,7 +2,7 @@
 export const PRESET_COLORS = {
   white: '#FFFFFF',
   black: '#000000',
-  navy: '#111827',
+  navy: '#16213A',
   red: '#E5384B',
   orange: '#E8820C',
   yellow: '#FFD84A',

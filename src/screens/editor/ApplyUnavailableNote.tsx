@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { isOffline, type Availability } from '../../domain/availability';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { BAR_TEXT_PROPS } from './barText';
@@ -27,6 +28,7 @@ const TITLE_KEYS = {
 export function ApplyUnavailableNote({ availability }: ApplyUnavailableNoteProps): ReactElement {
   const { t } = useTranslation(['editor', 'commands']);
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const title = t(TITLE_KEYS[isOffline(availability) ? 'offline' : availability]);
   useAnnouncement(title);
 
@@ -40,9 +42,11 @@ export function ApplyUnavailableNote({ availability }: ApplyUnavailableNoteProps
       <AppText variant="smallStrong" tone="amber" {...BAR_TEXT_PROPS}>
         {title}
       </AppText>
-      <AppText variant="small" tone="amber" {...BAR_TEXT_PROPS} style={styles.hint}>
-        {t('applyUnavailable.hint')}
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="small" tone="amber" {...BAR_TEXT_PROPS} style={styles.hint}>
+          {t('applyUnavailable.hint')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -30,17 +30,17 @@ export function EditorWorkspace({ session }: { session: EditorSession }): ReactE
     <Screen
       isScrollable={false}
       header={<EditorHeader session={session} />}
-      contentStyle={isShortScreen && styles.shortBody}
+      contentStyle={isShortScreen && styles.tightGap}
     >
       <View style={[styles.canvasArea, hasSideBar && styles.canvasAreaWithSideBar]}>
-        <EditorStage session={session} />
+        <EditorStage session={session} hasSelectionFrame={!isKeyboardVisible} />
         {!isKeyboardVisible && <ElementActionBar session={session} isVertical={hasSideBar} />}
       </View>
       <Inspector session={session} isKeyboardVisible={isKeyboardVisible} />
       <View
         style={[
           styles.controls,
-          isShortScreen && styles.shortBody,
+          isShortScreen && styles.tightGap,
           isKeyboardVisible && styles.hidden,
         ]}
       >
@@ -52,7 +52,7 @@ export function EditorWorkspace({ session }: { session: EditorSession }): ReactE
 }
 
 const styles = StyleSheet.create({
-  shortBody: { gap: spacing.sm },
+  tightGap: { gap: spacing.sm },
   canvasArea: { flex: 1, marginTop: -spacing.sm, marginHorizontal: -spacing.page },
   // The padding mirrors the bar, which keeps the canvas centred.
   canvasAreaWithSideBar: {

@@ -69,7 +69,6 @@ export function ElementActionBar({ session, isVertical }: ElementActionBarProps)
               icon={Trash2}
               label={t('actions.delete')}
               onPress={() => session.dispatch({ type: 'delete', elementId })}
-              style={styles.untinted}
             />
           </ScrollView>
         </Card>
@@ -84,5 +83,4 @@ const styles = StyleSheet.create({
   verticalSlot: { width: ACTION_BAR_THICKNESS },
   bar: { maxHeight: '100%', borderRadius: radius.control + 1 },
   buttons: { flexGrow: 0 },
-  untinted: { backgroundColor: undefined },
 });

@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
-  tall: { minHeight: 54, gap: spacing.xs },
+  tall: { minWidth: 68, minHeight: 54, gap: spacing.xs },
   expanded: { backgroundColor: tones.blue.background },
   icon: { height: ICON_SIZE, justifyContent: 'center' },
 }));

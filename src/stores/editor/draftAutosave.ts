@@ -18,7 +18,8 @@ export function startDraftAutosave(
   deviceId: string,
   store: EditorStore,
 ): DraftAutosave {
-  let isStale = false;
+  // A restored draft can equal the saved design, if the app was killed while saving.
+  let isStale = true;
 
   async function flush(): Promise<void> {
     if (!isStale) {
@@ -32,7 +33,7 @@ export function startDraftAutosave(
     isStale ||= !isWritten;
   }
 
-  const scheduleFlush = throttle(() => void flush(), WRITE_INTERVAL_MS);
+  const scheduleFlush = throttle(flush, WRITE_INTERVAL_MS);
   const unsubscribeFromStore = store.subscribe((state, previous) => {
     if (
       state.history.document !== previous.history.document ||
@@ -43,7 +44,7 @@ export function startDraftAutosave(
     }
   });
   // Timers stop in the background, where the system may kill the app without notice.
-  const unsubscribeFromAppState = dependencies.appStateMonitor.subscribe(() => void flush());
+  const unsubscribeFromAppState = dependencies.appStateMonitor.subscribe(flush);
 
   return {
     flush,

@@ -133,7 +133,7 @@ export function createEditorSession(
       if (panel === 'background') {
         dispatch({ type: 'select', elementId: null });
       }
-      store.setState({ panel });
+      store.setState({ panel, focusRequestCount: 0 });
     },
     addText(text) {
       dispatch({ type: 'add', element: createTextElement(getDocument(), createUuid(), text) });

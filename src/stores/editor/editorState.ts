@@ -17,7 +17,7 @@ export interface EditorState {
   /** The content that counts as unchanged. Null for the draft of a design that was never saved. */
   baseline: EditorDocument | null;
   panel: EditorPanel;
-  /** Incremented to move the keyboard focus to the selected text; 0 after a change of selection. */
+  /** Incremented to move the keyboard focus to the selected text; 0 once the panel has changed. */
   focusRequestCount: number;
   importUsage: ImageUsage | null;
 }

@@ -137,6 +137,17 @@ describe('two fingers', () => {
     ).toBe(2);
   });
 
+  it.each([
+    [null, 'caption'],
+    ['photo', 'photo'],
+  ])('around a caption on a photo, with %s selected, scale the %s', (selectedId, expectedId) => {
+    const boxes = [createBox('photo', { scale: 5 }), createBox('caption')];
+    expect(
+      move(boxes, selectedId, ['down', 0, 120, 60], ['down', 1, 120, 220], ['move', 1, 120, 250])
+        ?.id,
+    ).toBe(expectedId);
+  });
+
   it('keep the element that is already moving', () => {
     const boxes = [createBox('a'), createBox('b', { y: 240 })];
     const box = move(

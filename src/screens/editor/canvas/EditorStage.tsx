@@ -16,8 +16,14 @@ import { SelectionFrame } from './SelectionFrame';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useCanvasValues } from './useCanvasValues';
 
+interface EditorStageProps {
+  session: EditorSession;
+  /** Above the keyboard the canvas is so small that the handles would hide the text. */
+  hasSelectionFrame: boolean;
+}
+
 /** The display, and the space around it in which fingers may also land. */
-export function EditorStage({ session }: { session: EditorSession }): ReactElement {
+export function EditorStage({ session, hasSelectionFrame }: EditorStageProps): ReactElement {
   const { background, elements } = useStore(session.store, state => state.history.document);
   const selectedId = useStore(session.store, state => state.history.selectedElementId);
   const rasters = useStore(session.rasterStore, state => state.rasters);
@@ -63,7 +69,7 @@ export function EditorStage({ session }: { session: EditorSession }): ReactEleme
             </ScaledScreen>
           </View>
         </View>
-        <SelectionFrame values={values} layout={layout} />
+        {hasSelectionFrame && <SelectionFrame values={values} layout={layout} />}
       </View>
     </GestureDetector>
   );

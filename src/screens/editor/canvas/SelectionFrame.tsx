@@ -68,7 +68,7 @@ export function SelectionFrame({ values, layout }: SelectionFrameProps): ReactEl
   );
 }
 
-const OUTLINE_SHADOW = `0 0 1.5px 0.5px ${canvasOverlayColors.frameOutline}`;
+const OUTLINE_SHADOW = `0 0 0 1px ${canvasOverlayColors.frameOutline}`;
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'none' },

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDialogs } from '../../../components/dialogs/useDialogs';
+import { useDeviceIds } from '../../../hooks/useDevices';
 import type { EditorSession } from '../../../stores/editor/editorSession';
 import { selectHasUnsavedChanges } from '../../../stores/editor/editorState';
 
@@ -14,6 +15,8 @@ export function useLeaveGuard(session: EditorSession): void {
   const navigation = useNavigation();
   const { choose } = useDialogs();
   const hasUnsavedChanges = useStore(session.store, selectHasUnsavedChanges);
+  // The device can be removed from a screen above the editor, which leaves nowhere to save.
+  const isPaired = useDeviceIds().includes(session.deviceId);
 
   async function confirmLeaving(): Promise<boolean> {
     Keyboard.dismiss();
@@ -34,7 +37,7 @@ export function useLeaveGuard(session: EditorSession): void {
     return choice === 'save' && (await session.saveDesign()) !== null;
   }
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+  usePreventRemove(hasUnsavedChanges && isPaired, async ({ data }) => {
     if (await confirmLeaving()) {
       navigation.dispatch(data.action);
     }

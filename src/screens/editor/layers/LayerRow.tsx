@@ -9,6 +9,7 @@ import { Row } from '../../../components/Row';
 import type { DesignElement } from '../../../domain/designs/design';
 import { getSingleLineText } from '../../../domain/editor/editorDocument';
 import { truncateText } from '../../../domain/text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme/metrics';
 import { useElementName } from '../hooks/useElementName';
 import { ElementThumbnail } from './ElementThumbnail';
@@ -31,6 +32,7 @@ export function LayerRow({
   onReorder,
 }: LayerRowProps): ReactElement {
   const { t } = useTranslation('editor');
+  const isLargeText = useIsLargeText();
   const name = useElementName(element);
   const title = (element.kind === 'text' && getSingleLineText(element)) || name;
   const shortTitle = truncateText(title, MAX_TITLE_LENGTH);
@@ -42,7 +44,7 @@ export function LayerRow({
       subtitle={isSelected ? t('layers.selected') : undefined}
       label={t('layers.select', { name })}
       aria-selected={isSelected}
-      leading={<ElementThumbnail element={element} />}
+      leading={!isLargeText && <ElementThumbnail element={element} />}
       onPress={onSelect}
       action={
         <View style={styles.buttons}>

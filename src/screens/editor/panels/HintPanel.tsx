@@ -21,9 +21,11 @@ export function HintPanel({ session }: { session: EditorSession }): ReactElement
       {!isLargeText && <IconBox icon={isEmpty ? Sparkles : Pointer} size={44} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{t(isEmpty ? 'hint.emptyTitle' : 'hint.title')}</AppText>
-        <AppText variant="caption" tone="secondary">
-          {t(isEmpty ? 'hint.emptyMessage' : 'hint.message')}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="caption" tone="secondary">
+            {t(isEmpty ? 'hint.emptyMessage' : 'hint.message')}
+          </AppText>
+        )}
       </View>
     </ScrollView>
   );

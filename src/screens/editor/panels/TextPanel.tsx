@@ -1,6 +1,5 @@
-import Bold from 'lucide-react-native/icons/bold';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -8,12 +7,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Stepper } from '../../../components/Stepper';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE, type TextElement } from '../../../domain/designs/design';
 import type { TextChanges } from '../../../domain/editor/editorReducer';
-import { TEXT_COLOR_NAMES } from '../../../domain/editor/presetColors';
 import type { EditorSession } from '../../../stores/editor/editorSession';
 import { sizes } from '../../../theme/metrics';
-import { ColorRow } from './ColorRow';
 import { panelStyles } from './panelStyles';
 import { TextField } from './TextField';
+import { TextStyleRow } from './TextStyleRow';
 
 interface TextPanelProps {
   session: EditorSession;
@@ -23,11 +21,11 @@ interface TextPanelProps {
 
 export function TextPanel({ session, element, isKeyboardVisible }: TextPanelProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
-  const isHeavy = element.fontWeight === 'heavy';
-
-  function editText(changes: TextChanges): void {
-    session.dispatch({ type: 'editText', elementId: element.id, changes });
-  }
+  const { id: elementId, color, fontWeight } = element;
+  const editText = useCallback(
+    (changes: TextChanges) => session.dispatch({ type: 'editText', elementId, changes }),
+    [session, elementId],
+  );
 
   return (
     <>
@@ -52,24 +50,10 @@ export function TextPanel({ session, element, isKeyboardVisible }: TextPanelProp
           />
         )}
       </View>
-      {!isKeyboardVisible && (
-        <ColorRow
-          title={t('text.colorTitle')}
-          colorNames={TEXT_COLOR_NAMES}
-          color={element.color}
-          onChange={color => editText({ color })}
-          trailing={
-            <IconButton
-              role="switch"
-              aria-checked={isHeavy}
-              variant={isHeavy ? 'primary' : 'secondary'}
-              icon={Bold}
-              label={t('text.heavy')}
-              onPress={() => editText({ fontWeight: isHeavy ? 'regular' : 'heavy' })}
-            />
-          }
-        />
-      )}
+      {/* Hidden, not unmounted: the keyboard may belong to this row's colour picker. */}
+      <View style={isKeyboardVisible && panelStyles.hidden}>
+        <TextStyleRow color={color} fontWeight={fontWeight} onChange={editText} />
+      </View>
     </>
   );
 }
