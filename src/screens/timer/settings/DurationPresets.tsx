@@ -36,6 +36,12 @@ export function DurationPresets({ phase, value, onSelect }: DurationPresetsProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: -spacing.sm,
+  },
   preset: { flexGrow: 1 },
 });
