@@ -27,8 +27,10 @@ export function* indexRegion(
   const indices = new Uint8Array(width * height);
   for (let row = 0; row < height; row++) {
     const start = (y + row) * SCREEN_WIDTH + x;
+    // On Hermes, `subarray` takes time in proportion to its length, so each view is one row.
+    const end = start + width;
     const output = indices.subarray(row * width, (row + 1) * width);
-    indexRow(pixels.subarray(start), shownIndices.subarray(start), colorMap, output);
+    indexRow(pixels.subarray(start, end), shownIndices.subarray(start, end), colorMap, output);
     if ((row + 1) % ROWS_PER_STEP === 0) {
       yield;
     }
