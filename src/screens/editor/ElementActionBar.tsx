@@ -36,7 +36,12 @@ export function ElementActionBar({ session, isVertical }: ElementActionBarProps)
     <View style={[styles.slot, isVertical ? styles.verticalSlot : styles.horizontalSlot]}>
       {elementId !== null && (
         <Card isPadded={false} role="toolbar" style={styles.bar}>
-          <ScrollView horizontal={!isVertical} bounces={false} style={styles.buttons}>
+          <ScrollView
+            horizontal={!isVertical}
+            bounces={false}
+            style={styles.buttons}
+            contentContainerStyle={isVertical && styles.column}
+          >
             <IconButton
               variant="plain"
               icon={SendToBack}
@@ -83,4 +88,6 @@ const styles = StyleSheet.create({
   verticalSlot: { width: ACTION_BAR_THICKNESS },
   bar: { maxHeight: '100%', borderRadius: radius.control + 1 },
   buttons: { flexGrow: 0 },
+  // A column that must scroll then cuts the order buttons, which the layers sheet also has.
+  column: { flexDirection: 'column-reverse' },
 });

@@ -16,6 +16,7 @@ export function useElementAccessibility(
   const { t } = useTranslation('editor');
   const name = useElementName(element);
   const elementId = element.id;
+  const selectElement = (): void => session.dispatch({ type: 'select', elementId });
 
   const actions = [
     ...ADJUSTMENT_NAMES.map(adjustment => ({
@@ -40,11 +41,13 @@ export function useElementAccessibility(
       layerCount,
     }),
     accessibilityActions: [
-      { name: 'activate' },
+      { name: 'activate', label: t('actions.select') },
       ...actions.map(action => ({ name: action.name, label: t(`actions.${action.name}`) })),
     ],
+    // Without this, a VoiceOver double tap touches the centre, where another element may be on top.
+    onAccessibilityTap: selectElement,
     onAccessibilityAction({ nativeEvent }) {
-      session.dispatch({ type: 'select', elementId });
+      selectElement();
       const action = actions.find(candidate => candidate.name === nativeEvent.actionName);
       if (action) {
         session.dispatch(action.edit);

@@ -1,9 +1,8 @@
-import { noop } from 'es-toolkit/function';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../../../components/dialogs/useDialogs';
-import { useDependencies } from '../../../hooks/useDependencies';
+import { useOpenSettings } from '../../../components/useOpenSettings';
 import { useFormatBytes } from '../../../hooks/useFormatBytes';
 import type { ImageUsage } from '../../../services/images/importResult';
 import type { EditorSession, PickFailure } from '../../../stores/editor/editorSession';
@@ -12,7 +11,7 @@ import type { EditorSession, PickFailure } from '../../../stores/editor/editorSe
 export function useImagePick(session: EditorSession, usage: ImageUsage): () => Promise<void> {
   const { t } = useTranslation('editor');
   const { confirm } = useDialogs();
-  const { systemSettings } = useDependencies();
+  const openSettings = useOpenSettings();
   const formatBytes = useFormatBytes();
 
   function describeOversize(sizeBytes: number, maxSizeBytes: number): string {
@@ -52,8 +51,10 @@ export function useImagePick(session: EditorSession, usage: ImageUsage): () => P
       message: describeFailure(failure),
       confirmLabel: t(isDenied ? 'import.openSettings' : 'import.chooseAnother'),
     });
-    if (isConfirmed) {
-      await (isDenied ? systemSettings.openAppSettings().catch(noop) : pickImage());
+    if (isConfirmed && isDenied) {
+      openSettings('app');
+    } else if (isConfirmed) {
+      await pickImage();
     }
   };
 }

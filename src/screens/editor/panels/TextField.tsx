@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Field } from '../../../components/Field';
@@ -30,6 +30,14 @@ export function TextField({ session, element, isExpanded }: TextFieldProps): Rea
   const focusRequestCount = useStore(session.store, state => state.focusRequestCount);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { id: elementId, text } = element;
+
+  // Android's back button hides the keyboard but keeps the focus, and `focus` would then do nothing.
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+      return () => subscription.remove();
+    }
+  }, []);
 
   useEffect(() => {
     if (focusRequestCount > 0) {
