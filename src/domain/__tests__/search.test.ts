@@ -1,4 +1,4 @@
-import { filterByQuery } from '../search';
+import { createSearchIndex, filterByQuery } from '../search';
 
 const NAMES = ['Café break', 'Deep work', 'Обед', 'C++ (review)'];
 
@@ -10,4 +10,13 @@ test.each([
   ['a blank query', '  ', NAMES],
 ])('filterByQuery ignores %s', (_aspect, query, expected) => {
   expect(filterByQuery(NAMES, query, name => name)).toEqual(expected);
+});
+
+test('an index reads each text once, however many queries it answers', () => {
+  const getText = jest.fn((text: string) => text);
+  const findItems = createSearchIndex(['Deep work', 'Lunch'], getText);
+
+  ['d', 'de', 'lunch'].forEach(findItems);
+
+  expect(getText).toHaveBeenCalledTimes(2);
 });

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { Design } from '../../domain/designs/design';
 import { getPage, type Page } from '../../domain/pagination';
-import { filterByQuery } from '../../domain/search';
+import { createSearchIndex } from '../../domain/search';
 
 export interface DesignSearch {
   query: string;
@@ -17,20 +17,16 @@ export interface DesignSearch {
   changePage(pageIndex: number): void;
 }
 
-const getName = (design: Design): string => design.name;
-
 /** `designs` must be sorted newest first. */
 export function useDesignSearch(designs: readonly Design[]): DesignSearch {
   const [query, setQuery] = useState('');
   const [pageIndex, setPageIndex] = useState(0);
   const [lastSavedAt, setLastSavedAt] = useState('');
 
+  const findDesigns = useMemo(() => createSearchIndex(designs, ({ name }) => name), [designs]);
   // A keystroke renders the field at once; the grid follows in an interruptible render.
   const appliedQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => filterByQuery(designs, appliedQuery, getName),
-    [appliedQuery, designs],
-  );
+  const matches = useMemo(() => findDesigns(appliedQuery), [appliedQuery, findDesigns]);
   const page = useMemo(() => getPage(matches, pageIndex), [matches, pageIndex]);
 
   function changeQuery(newQuery: string): void {

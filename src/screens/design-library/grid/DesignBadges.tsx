@@ -59,5 +59,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: 'auto',
   },
   // The neutral tint is translucent, and anything may lie under it.
-  opaque: { backgroundColor: colors.surface },
+  opaque: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
 }));
