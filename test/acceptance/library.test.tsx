@@ -412,4 +412,22 @@ describe('Send to device', () => {
       getButton('Send to device'),
     ]);
   });
+
+  test('is disabled during a firmware update', async () => {
+    const app = await renderApp({
+      pairedDeviceIds: [OTHER_ID],
+      async prepare({ dependencies }) {
+        await storeDesign(dependencies, 'Deep work', createScene(BACKGROUND_COLOR), OTHER_ID);
+      },
+    });
+    await pressButton(/^Device/);
+    await pressButton('Update firmware');
+    await pressButton('Update');
+    await app.settle();
+
+    await pressButton('Back');
+    await pressButton(/^Editor/);
+
+    expect(getButton('Send to device')).toBeDisabled();
+  });
 });
