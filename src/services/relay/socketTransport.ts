@@ -22,7 +22,8 @@ export function openSocket(url: string, handlers: SocketHandlers): Socket {
   return {
     send: text => webSocket.send(text),
     close() {
-      webSocket.onopen = null;
+      // Android ignores `close` during the handshake, so the socket can still open.
+      webSocket.onopen = () => webSocket.close();
       webSocket.onmessage = null;
       webSocket.onclose = null;
       webSocket.close();
