@@ -2,17 +2,21 @@ import { useEffect, useState } from 'react';
 
 import { createRestartableTimer } from '../services/restartableTimer';
 import { useDependencies } from './useDependencies';
+import { useIsForeground } from './useIsForeground';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 /**
- * The current time, updated at each multiple of `intervalMs` and on return to the foreground. Call
- * it in the smallest component that shows the time. A null interval stops the updates.
+ * The current time, updated at each multiple of `intervalMs` while the screen is visible. Call it in
+ * the smallest component that shows the time. A null interval stops the updates.
  */
 export function useCurrentTime(intervalMs: number | null): number {
-  const { appStateMonitor, clock } = useDependencies();
+  const { clock } = useDependencies();
+  const isForeground = useIsForeground();
+  const isScreenFocused = useIsScreenFocused();
   const [, setTickTime] = useState(clock.getTime);
 
   useEffect(() => {
-    if (intervalMs === null) {
+    if (intervalMs === null || !isForeground || !isScreenFocused) {
       return;
     }
     const timer = createRestartableTimer(clock, handleTick);
@@ -22,14 +26,8 @@ export function useCurrentTime(intervalMs: number | null): number {
       scheduleTick();
     }
     scheduleTick();
-    const unsubscribe = appStateMonitor.subscribe(isForeground =>
-      isForeground ? handleTick() : timer.cancel(),
-    );
-    return () => {
-      unsubscribe();
-      timer.cancel();
-    };
-  }, [appStateMonitor, clock, intervalMs]);
+    return timer.cancel;
+  }, [clock, intervalMs, isForeground, isScreenFocused]);
 
   return clock.getTime();
 }
