@@ -183,6 +183,15 @@ describe('scanning', () => {
     expect(app.dependencies.qrScanner.isActive()).toBe(true);
   });
 
+  test('the camera stops while the app is in the background', async () => {
+    const app = await renderFreshInstall();
+    await pressButton('Scan QR');
+
+    await app.setForeground(false);
+
+    expect(app.dependencies.qrScanner.isActive()).toBe(false);
+  });
+
   test('another code can be scanned after an unknown one', async () => {
     const app = await renderFreshInstall();
     await pressButton('Scan QR');
@@ -213,6 +222,17 @@ describe('scanning', () => {
 
     expect(screen.getByLabelText('Device ID')).toBeOnTheScreen();
     expect(app.dependencies.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failure to open Settings says how to get there', async () => {
+    const app = await renderFreshInstall();
+    app.dependencies.qrScanner.access = 'denied';
+    jest.mocked(app.dependencies.systemSettings.openAppSettings).mockRejectedValue(new Error());
+    await pressButton('Scan QR');
+
+    await pressButton('Open Settings');
+
+    expect(screen.getByText(/^Couldn’t open Settings/)).toBeOnTheScreen();
   });
 
   test('returning from Settings with the camera allowed starts the scanner', async () => {

@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
+import { useOpenSettings } from '../../components/useOpenSettings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useDependencies } from '../../hooks/useDependencies';
 import type { CameraProblem } from './useCamera';
 
 export function CameraNotice({ problem }: { problem: CameraProblem }): ReactElement {
   const { t } = useTranslation('pairing');
-  const { systemSettings } = useDependencies();
+  const openSettings = useOpenSettings();
   const title = t(`camera.${problem}.title`);
   useAnnouncement(title);
 
@@ -28,7 +28,7 @@ export function CameraNotice({ problem }: { problem: CameraProblem }): ReactElem
         <Button
           variant="link"
           label={t('camera.openSettings')}
-          onPress={systemSettings.openAppSettings}
+          onPress={() => openSettings('app')}
           style={styles.link}
         />
       )}

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { InlineStatus, type InlineStatusProps } from '../../components/InlineStatus';
 import { parseDeviceId } from '../../domain/deviceId';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import type { Camera } from './useCamera';
 import type { Pairing } from './usePairing';
 import { Viewfinder } from './Viewfinder';
@@ -27,6 +28,8 @@ export function ScannerPanel({
   const { t } = useTranslation('pairing');
   const { haptics, qrScanner } = useDependencies();
   const isFocused = useIsFocused();
+  // Android takes the camera from a background app, and the scanner reports that as an error.
+  const isForeground = useIsForeground();
   const [hasInvalidCode, setHasInvalidCode] = useState(false);
   // The scanner calls back for every frame, and frames keep arriving while the camera stops.
   const hasAcceptedCode = useRef(false);
@@ -70,7 +73,7 @@ export function ScannerPanel({
       <Viewfinder hasError={status.status === 'error'}>
         {camera.status === 'granted' && (
           <qrScanner.ScannerView
-            isActive={isFocused && isScanning}
+            isActive={isFocused && isForeground && isScanning}
             onCodeScanned={handleCode}
             onError={camera.reportFailure}
           />

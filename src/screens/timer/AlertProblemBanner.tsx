@@ -5,28 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
-import { useToast } from '../../components/toast/useToast';
+import { useOpenSettings } from '../../components/useOpenSettings';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { selectAlertProblem } from '../../stores/timer/timerAlerts';
 
 /** Explains why notifications will not arrive on time, and offers the remedy. */
 export function AlertProblemBanner(): ReactElement | null {
   const { t } = useTranslation('timer');
-  const { dependencies, timer } = useAppRuntime();
-  const { showError } = useToast();
+  const { timer } = useAppRuntime();
+  const openSettings = useOpenSettings();
   const problem = useStore(timer.alerts.store, selectAlertProblem);
   if (problem === null) {
     return null;
   }
 
-  function openSettings(): void {
-    const { notifier } = dependencies;
-    const opening =
-      problem === 'denied'
-        ? notifier.openNotificationSettings()
-        : notifier.openExactAlarmSettings();
-    opening.catch(() => showError(t('alerts.settingsFailed')));
-  }
+  const settingsPage = problem === 'denied' ? 'notifications' : 'exactAlarms';
 
   return (
     <Banner
@@ -36,7 +29,7 @@ export function AlertProblemBanner(): ReactElement | null {
       action={
         problem === 'failed'
           ? { label: t('alerts.tryAgain'), onPress: timer.alerts.synchronize }
-          : { label: t('alerts.openSettings'), onPress: openSettings }
+          : { label: t('alerts.openSettings'), onPress: () => openSettings(settingsPage) }
       }
     />
   );
