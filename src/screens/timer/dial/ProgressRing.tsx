@@ -1,7 +1,7 @@
 import { colord } from 'colord';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -22,6 +22,8 @@ const THICKNESS = 14;
 const TRACK_OPACITY = 0.18;
 const PAUSED_OPACITY = 0.4;
 const GLOW_OPACITY = 0.28;
+/** Just over one second of the shortest phase. */
+const MAX_TICK_FRACTION = 0.02;
 
 export function ProgressRing({
   size,
@@ -42,9 +44,14 @@ export function ProgressRing({
   };
   const boxShadow = `0px 0px 20px ${colord(color).alpha(GLOW_OPACITY).toRgbString()}`;
 
-  const filledFraction = useDerivedValue(() =>
-    withTiming(fraction, { duration: durationsMs.normal }),
-  );
+  const filledFraction = useSharedValue(fraction);
+  const previousFraction = useRef(fraction);
+  // Each animation frame redraws the whole ring on the CPU, so a one-second tick is not animated.
+  useEffect(() => {
+    const isTick = Math.abs(fraction - previousFraction.current) <= MAX_TICK_FRACTION;
+    previousFraction.current = fraction;
+    filledFraction.set(isTick ? fraction : withTiming(fraction, { duration: durationsMs.normal }));
+  }, [filledFraction, fraction]);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - filledFraction.get()),
   }));
