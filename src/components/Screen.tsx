@@ -48,8 +48,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = providedScrollRef ?? ownScrollRef;
-  const { hasContentAbove, hasContentBelow, getOffset, scrollViewProps } = useScrollEdges();
-  useRevealFocusedInput(scrollRef, getOffset);
+  const { hasContentAbove, hasContentBelow, scrollViewProps } = useScrollEdges();
+  useRevealFocusedInput(scrollRef);
   // With large text, a pinned banner would leave no room for the body.
   const isBannerScrolling = useIsLargeText() && isScrollable;
 

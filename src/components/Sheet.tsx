@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useRevealFocusedInput } from '../hooks/useRevealFocusedInput';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { durationsMs, radius, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -46,6 +47,8 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  useRevealFocusedInput(scrollRef);
   // Neither platform maps the `dialog` role, so nothing else says that a sheet has opened.
   useAnnouncement(title);
 
@@ -81,7 +84,7 @@ function SheetPanel({
           handleComponent={SheetHandle}
           onClose={handleDraggedClosed}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View
               role="dialog"
               aria-label={title}

@@ -4,7 +4,6 @@ import type { ScrollViewProps } from 'react-native';
 interface ScrollEdges {
   hasContentAbove: boolean;
   hasContentBelow: boolean;
-  getOffset(): number;
   scrollViewProps: ScrollViewProps;
 }
 
@@ -27,7 +26,6 @@ export function useScrollEdges(): ScrollEdges {
   return {
     hasContentAbove,
     hasContentBelow,
-    getOffset: () => metrics.current.offset,
     scrollViewProps: {
       scrollEventThrottle: 32,
       onScroll: event => updateMetrics({ offset: event.nativeEvent.contentOffset.y }),
