@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 import mitt, { type Emitter } from 'mitt';
 import { v4 as createUuid } from 'uuid';
@@ -11,6 +12,9 @@ import {
   type RecordAddress,
   type RecordType,
 } from './recordType';
+
+/** Touches and frames are handled between two batches; parsing 500 designs at once blocks them. */
+export const READ_BATCH_SIZE = 50;
 
 export interface StoredRecord<Value> extends RecordAddress {
   value: Value;
@@ -74,23 +78,37 @@ export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
     });
   }
 
+  /** Returns null, and reports the key, when `text` is unreadable. */
+  function parseStoredText<Value>(
+    type: RecordType<Value>,
+    key: string,
+    text: string,
+  ): StoredRecord<Value> | null {
+    const record = parseRecord(type, text);
+    if (record === null) {
+      unreadableTexts.set(key, text);
+      events.emit('unreadableRecord', { key });
+      return null;
+    }
+    const { deviceId, recordId } = parseRecordKey(key);
+    return { deviceId, recordId, ...record };
+  }
+
   async function readRecords<Value>(
     type: RecordType<Value>,
     deviceId?: string,
   ): Promise<ReadResult<Value>> {
     const keys = await findKeys({ typeName: type.name, deviceId });
-    const texts = keys.length > 0 ? await keyValueStore.getMany(keys) : {};
     const result: ReadResult<Value> = { records: [], hasUnreadableRecords: false };
-    for (const key of keys) {
-      const text = texts[key] ?? '';
-      const record = parseRecord(type, text);
-      if (record === null) {
-        result.hasUnreadableRecords = true;
-        unreadableTexts.set(key, text);
-        events.emit('unreadableRecord', { key });
-      } else {
-        const address = parseRecordKey(key);
-        result.records.push({ deviceId: address.deviceId, recordId: address.recordId, ...record });
+    for (const batchKeys of chunk(keys, READ_BATCH_SIZE)) {
+      const texts = await keyValueStore.getMany(batchKeys);
+      for (const key of batchKeys) {
+        const record = parseStoredText(type, key, texts[key] ?? '');
+        if (record === null) {
+          result.hasUnreadableRecords = true;
+        } else {
+          result.records.push(record);
+        }
       }
     }
     return result;

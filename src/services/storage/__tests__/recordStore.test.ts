@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createFakeKeyValueStore } from '../../../../test/fakes/fakeKeyValueStore';
-import { createRecordStore } from '../recordStore';
+import { createRecordStore, READ_BATCH_SIZE } from '../recordStore';
 
 const noteType = { name: 'note', schemaVersion: 1, schema: z.string() };
 const NEWER_RECORD = '{"schemaVersion":2,"data":"from a later release"}';
@@ -19,6 +19,20 @@ test('reads only the records of the requested device', async () => {
   const result = await records.readRecords(noteType, 'A');
 
   expect(result.records).toEqual([{ deviceId: 'A', recordId: '1', value: 'first' }]);
+});
+
+test('reads many records in batches and returns them all in order', async () => {
+  const { keyValueStore, records } = createStores();
+  const notes = Array.from({ length: READ_BATCH_SIZE + 1 }, (_, index) => `note ${index}`);
+  for (const note of notes) {
+    await records.writeRecord(noteType, { deviceId: 'A', recordId: note }, note);
+  }
+  const getMany = jest.spyOn(keyValueStore, 'getMany');
+
+  const result = await records.readRecords(noteType);
+
+  expect(result.records.map(record => record.value)).toEqual(notes);
+  expect(getMany.mock.calls.map(([keys]) => keys.length)).toEqual([READ_BATCH_SIZE, 1]);
 });
 
 test.each([
