@@ -1,4 +1,5 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DeviceSnapshot } from '../domain/device';
@@ -13,12 +14,22 @@ export function useDeviceState<Selection>(
   selector: (state: DeviceSnapshot) => Selection,
 ): Selection | null {
   const { controls, devices } = useAppRuntime();
+  const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const unsubscribers = [devices.store.subscribe(onChange), controls.store.subscribe(onChange)];
+      // A screen under the current one skips the steps of a drag and catches up at its end.
+      function handleChange(): void {
+        if (navigation?.isFocused() !== false || !controls.isDragging(deviceId)) {
+          onChange();
+        }
+      }
+      const unsubscribers = [
+        devices.store.subscribe(handleChange),
+        controls.store.subscribe(handleChange),
+      ];
       return () => unsubscribers.forEach(unsubscribe => unsubscribe());
     },
-    [controls, devices],
+    [controls, deviceId, devices, navigation],
   );
   const select = useShallow((state: DeviceSnapshot | null) => state && selector(state));
   return useSyncExternalStore(subscribe, () => select(controls.getDeviceState(deviceId)));

@@ -28,6 +28,7 @@ export interface DebouncedControl<Value> {
   flush(): void;
   beginDrag(currentValue: Value): void;
   endDrag(): void;
+  isDragging(): boolean;
   handleDeviceState(): void;
   dispose(): void;
 }
@@ -99,6 +100,7 @@ export function createDebouncedControl<Value>(
       isDragging = false;
       publishState();
     },
+    isDragging: () => isDragging,
     handleDeviceState() {
       if (isAwaitingState) {
         isAwaitingState = false;

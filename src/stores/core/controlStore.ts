@@ -30,6 +30,7 @@ export interface ControlStore {
   getRequestedLedState(deviceId: string): LedState | null;
   beginDrag(deviceId: string, key: ControlKey): void;
   endDrag(deviceId: string, key: ControlKey): void;
+  isDragging(deviceId: string): boolean;
   retry(deviceId: string, key: ControlKey): void;
   flush(deviceId: string): void;
 }
@@ -129,6 +130,7 @@ export function createControlStore(
       }
     },
     endDrag: (deviceId, key) => controlsByDevice.get(deviceId)?.[key].endDrag(),
+    isDragging: deviceId => listControls(deviceId).some(control => control.isDragging()),
     retry: (deviceId, key) => controlsByDevice.get(deviceId)?.[key].retry(),
     flush,
   };
