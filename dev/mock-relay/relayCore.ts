@@ -4,7 +4,11 @@ import type { Clock } from '../../src/platform/clock';
 import { CommandError } from './commandError';
 import { createConnectionRegistry, type Connection } from './connectionRegistry';
 import { createDeliveryQueue } from './deliveryQueue';
-import { createSimulatedDisplay, type SimulatedDisplay } from './display/simulatedDisplay';
+import {
+  createSimulatedDisplay,
+  type DisplaySeed,
+  type SimulatedDisplay,
+} from './display/simulatedDisplay';
 import { createDisplaySeeds } from './displaySeeds';
 import { executeCommand, parseCommandPayload } from './executeCommand';
 import { matchesCommandType, NO_FAULTS, REFUSAL_MESSAGE, type Faults } from './faults';
@@ -14,6 +18,8 @@ export interface RelayCoreOptions {
   clock: Clock;
   /** With 0, a command is answered synchronously on receipt. */
   latencyMs?: number;
+  /** Defaults to the displays of `TEST_DEVICE_IDS`. */
+  displaySeeds?: DisplaySeed[];
 }
 
 export interface RelayConnection {
@@ -29,7 +35,7 @@ export interface RelayCore {
   /** `onDrop` is called when the relay closes the connection. */
   connect(sendFrame: (text: string) => void, onDrop?: () => void): RelayConnection;
   getConnectionCount(): number;
-  /** Throws `unknownDevice` unless `deviceId` is one of `TEST_DEVICE_IDS`. */
+  /** Throws `unknownDevice` unless a display has `deviceId`. */
   getDisplay(deviceId: string): SimulatedDisplay;
   getFaults(): Faults;
   setFaults(changes: Partial<Faults>): void;
@@ -46,15 +52,16 @@ function createUnknownDeviceError(): CommandError {
   return new CommandError('unknownDevice', 'No device has this ID.');
 }
 
-export function createRelayCore({ clock, latencyMs = 0 }: RelayCoreOptions): RelayCore {
+export function createRelayCore({
+  clock,
+  latencyMs = 0,
+  displaySeeds = createDisplaySeeds(),
+}: RelayCoreOptions): RelayCore {
   const receivedCommands: CommandFrame[] = [];
   const { addConnection, getConnections } = createConnectionRegistry();
   const deliveryQueue = createDeliveryQueue(clock);
   const displaysById = new Map(
-    createDisplaySeeds().map(seed => [
-      seed.deviceId,
-      createSimulatedDisplay(seed, clock, publishEvent),
-    ]),
+    displaySeeds.map(seed => [seed.deviceId, createSimulatedDisplay(seed, clock, publishEvent)]),
   );
   let faults: Faults = { ...NO_FAULTS, latencyMs };
   /** Not null while a command executes, because its reply precedes the events that it causes. */

@@ -1,14 +1,14 @@
 import type { MockRelay } from '../../dev/mock-relay/startMockRelay';
 import { deviceSnapshotSchema } from '../../src/domain/device';
+import type { AppDependencies } from '../../src/platform/appDependencies';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import { deviceRecordType } from '../../src/stores/core/deviceRecords';
-import type { FakeDependencies } from '../fakes/fakeDependencies';
 
 const NICKNAMES = ['Office', 'Home study', 'Studio'];
 
 /** Stores each device as an earlier launch would have, in the given pairing order. */
 export async function storePairedDevices(
-  { clock, keyValueStore }: FakeDependencies,
+  { clock, keyValueStore }: Pick<AppDependencies, 'clock' | 'keyValueStore'>,
   relay: Pick<MockRelay, 'getDisplay'>,
   deviceIds: string[],
 ): Promise<void> {

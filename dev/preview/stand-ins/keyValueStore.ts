@@ -6,8 +6,15 @@ import type { PreviewControls } from '../previewControls';
 /** All entries share one localStorage item, which makes each write atomic. */
 export const STORAGE_KEY = 'glowsign.keyValueStore';
 
+/** Parsing the whole item for every read would make each read as slow as the store is large. */
+let parsedItem: { text: string; entries: Record<string, string> } | undefined;
+
 function readEntries(): Record<string, string> {
-  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
+  const text = localStorage.getItem(STORAGE_KEY) ?? '{}';
+  if (parsedItem?.text !== text) {
+    parsedItem = { text, entries: JSON.parse(text) };
+  }
+  return parsedItem.entries;
 }
 
 function writeEntries(entries: Record<string, string>): void {
