@@ -1,18 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { durationsMs, radius, spacing } from '../theme/metrics';
+import { radius, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconBox } from './IconBox';
 import { Backdrop } from './overlay/Backdrop';
+import { FADE_IN_STYLE, FADE_OUT } from './overlay/fade';
 import { Overlay } from './overlay/Overlay';
 
 export interface DialogContent {
@@ -34,7 +35,6 @@ interface DialogProps extends DialogContent {
 }
 
 const MAX_INLINE_LABEL_LENGTH = 10;
-const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: durationsMs.fast };
 
 export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement | null {
   return isOpen ? (
@@ -70,8 +70,8 @@ function DialogPanel({
       <Animated.View
         role="dialog"
         aria-label={title}
-        exiting={FadeOut.duration(durationsMs.fast)}
-        style={[styles.panel, margins, FADE_IN]}
+        exiting={FADE_OUT}
+        style={[styles.panel, margins, FADE_IN_STYLE]}
       >
         <ScrollView
           alwaysBounceVertical={false}

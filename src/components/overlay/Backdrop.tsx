@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { durationsMs } from '../../theme/metrics';
+import { FADE_IN_STYLE, FADE_OUT } from './fade';
 
 interface BackdropProps {
   onPress: () => void;
@@ -14,11 +14,7 @@ interface BackdropProps {
 export function Backdrop({ onPress, label }: BackdropProps): ReactElement {
   const styles = useStyles();
   return (
-    <Animated.View
-      entering={FadeIn.duration(durationsMs.fast)}
-      exiting={FadeOut.duration(durationsMs.fast)}
-      style={StyleSheet.absoluteFill}
-    >
+    <Animated.View exiting={FADE_OUT} style={[StyleSheet.absoluteFill, FADE_IN_STYLE]}>
       <Pressable
         role="button"
         aria-label={label}
