@@ -89,7 +89,8 @@ export function Slider({
   });
 
   return (
-    <View style={isDisabled && styles.disabled}>
+    // Android otherwise fades each child separately, and the track shows through the thumb.
+    <View needsOffscreenAlphaCompositing style={isDisabled && styles.disabled}>
       <View style={styles.labels}>
         {icon && <Icon icon={icon} size={18} />}
         <AppText variant="bodyStrong" style={styles.label}>
