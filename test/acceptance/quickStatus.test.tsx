@@ -132,7 +132,7 @@ describe('the sheet', () => {
     await longPressStatus('Meeting');
 
     await pressControl('radio', option);
-    await pressButton('Show on display');
+    await pressButton('Show on device');
 
     await waitUntilDisplayed(app, 'Meeting');
     expect(queryUntilLine(expectedLine)).not.toBeNull();
@@ -143,7 +143,7 @@ describe('the sheet', () => {
     await pressButton('Set a time');
 
     await pressControl('radio', 'Lunch');
-    await pressButton('Show on display');
+    await pressButton('Show on device');
 
     await waitUntilDisplayed(app, 'Lunch');
     expect(getDisplayedColor(app)).toBe(TEMPLATES.lunch.backgroundColor);
@@ -154,7 +154,7 @@ describe('the sheet', () => {
     await longPressStatus('Meeting');
 
     await pressControl('radio', 'No time');
-    await pressButton('Show on display');
+    await pressButton('Show on device');
 
     await waitUntilDisplayed(app, 'Meeting');
     expect(queryUntilLine(/^until /)).toBeNull();
@@ -178,7 +178,7 @@ describe('the sheet', () => {
 
     for (const name of ['Meeting', 'Lunch']) {
       await longPressStatus(name);
-      await pressButton('Show on display');
+      await pressButton('Show on device');
       await waitUntilDisplayed(app, name);
     }
 
@@ -192,7 +192,7 @@ describe('the sheet', () => {
     app.relay.getDisplay(DEVICE_ID).setOnline(false);
     await app.settle();
 
-    expect(getButton('Show on display')).toBeDisabled();
+    expect(getButton('Show on device')).toBeDisabled();
   });
 });
 

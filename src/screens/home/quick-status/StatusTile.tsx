@@ -9,7 +9,7 @@ import { Spinner } from '../../../components/Spinner';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import type { QuickStatus } from '../../../domain/designs/quickStatus';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius } from '../../../theme/metrics';
+import { radius, spacing } from '../../../theme/metrics';
 import { TileBadge } from './TileBadge';
 import { TILE_INSET } from './useTileWidth';
 
@@ -56,8 +56,12 @@ export function StatusTile({
               untilText={untilText}
             />
           )}
-          <View style={[styles.overlay, touchableProps.isBusy && styles.dimmed]}>
-            {touchableProps.isBusy && <Spinner tone="onPrimary" />}
+          <View style={styles.overlay}>
+            {touchableProps.isBusy && (
+              <View style={styles.spinner}>
+                <Spinner tone="blue" />
+              </View>
+            )}
           </View>
         </View>
         {(isMarked || hasFailed) && <TileBadge isError={hasFailed} />}
@@ -95,6 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.swatchBorder,
     borderRadius: radius.iconBox,
   },
-  dimmed: { backgroundColor: colors.backdrop },
+  spinner: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.surface },
   label: { alignSelf: 'stretch' },
 }));
