@@ -17,8 +17,7 @@ import { writeBytes } from './writeBytes';
 
 export type { Reductions, TextAppearance, TextRaster };
 
-/** Part of the key of cached output. Increment it when a scene renders to different bytes. */
-export const RENDERER_VERSION = 1;
+export { RENDERER_VERSION } from './rendererVersion';
 
 export interface RenderOptions {
   signal?: AbortSignal;
