@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Hsv } from '../../contracts/deviceState';
 import { convertHexToHsv, convertHsvToHex } from '../../domain/color';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { ErrorMessage } from '../ErrorMessage';
@@ -37,6 +38,7 @@ export function ColorPicker({
 }: ColorPickerProps): ReactElement {
   const { value, isDisabled } = wheelProps;
   const { t } = useTranslation('colorPicker');
+  const isLargeText = useIsLargeText();
   const [exactHex, setExactHex] = useState(initialHex);
   const isExact = exactHex !== undefined && isEqual(convertHexToHsv(exactHex, value.h), value);
   const hex = isExact ? exactHex : convertHsvToHex(value);
@@ -77,7 +79,7 @@ export function ColorPicker({
           autoCorrect={false}
           selectTextOnFocus
           returnKeyType="done"
-          containerStyle={styles.hexField}
+          containerStyle={[styles.hexField, isLargeText && styles.largeTextHexField]}
           style={styles.hexText}
         />
         {accessory}
@@ -102,6 +104,7 @@ const styles = StyleSheet.create({
   picker: { gap: spacing.md },
   inputs: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   hexField: { flexGrow: 1, flexBasis: 98 },
+  largeTextHexField: { flexBasis: 160 },
   hexText: { textAlign: 'center' },
   readout: { fontVariant: ['tabular-nums'] },
 });
