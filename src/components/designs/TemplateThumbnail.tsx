@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -39,7 +39,7 @@ const ICONS: Record<TemplateId, LucideIcon> = {
 };
 
 /** Decorative. Made of views instead of a rendered file, so that it is there on the first frame. */
-export function TemplateThumbnail({
+export const TemplateThumbnail = memo(function TemplateThumbnailView({
   templateId,
   width,
   height = (width * SCREEN_HEIGHT) / SCREEN_WIDTH,
@@ -70,7 +70,7 @@ export function TemplateThumbnail({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
