@@ -224,7 +224,7 @@ describe('import', () => {
     const { dependencies } = await renderEditor();
     dependencies.imagePicker.queueResult({ status: 'denied' });
     await pressButton('Add image');
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
 
     expect(dependencies.systemSettings.openAppSettings).toHaveBeenCalled();
   });
@@ -402,8 +402,8 @@ describe('limits', () => {
   it('renames from the header, to at most 40 whole characters', async () => {
     const app = await renderEditor();
     await pressButton('Rename design');
-    await typeText('Design name', '👩🏽‍💻'.repeat(45));
-    await pressButton('Rename');
+    await typeText('Name', '👩🏽‍💻'.repeat(45));
+    await pressButton('Save');
     await pressButton('Save');
 
     expect(getStoredDesigns(app)[0]?.name).toBe('👩🏽‍💻'.repeat(40));

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -9,8 +9,8 @@ import { Spinner } from '../../components/Spinner';
 import { isOffline, type Availability } from '../../domain/availability';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { BAR_TEXT_PROPS } from './barText';
 
 interface ApplyUnavailableNoteProps {
@@ -27,23 +27,24 @@ const TITLE_KEYS = {
 /** Says why Apply is disabled. The full banner of the other screens would crowd out the canvas. */
 export function ApplyUnavailableNote({ availability }: ApplyUnavailableNoteProps): ReactElement {
   const { t } = useTranslation(['editor', 'commands']);
-  const styles = useStyles();
+  const tone = isOffline(availability) ? 'amber' : 'blue';
+  const backgroundColor = useTheme().tones[tone].background;
   const isLargeText = useIsLargeText();
   const title = t(TITLE_KEYS[isOffline(availability) ? 'offline' : availability]);
   useAnnouncement(title);
 
   return (
-    <View role="status" style={styles.note}>
+    <View role="status" style={[styles.note, { backgroundColor }]}>
       {isOffline(availability) ? (
-        <Icon icon={CloudOff} size={16} tone="amber" />
+        <Icon icon={CloudOff} size={16} tone={tone} />
       ) : (
-        <Spinner tone="amber" />
+        <Spinner tone={tone} />
       )}
-      <AppText variant="smallStrong" tone="amber" {...BAR_TEXT_PROPS}>
+      <AppText variant="smallStrong" tone={tone} {...BAR_TEXT_PROPS}>
         {title}
       </AppText>
       {!isLargeText && (
-        <AppText variant="small" tone="amber" {...BAR_TEXT_PROPS} style={styles.hint}>
+        <AppText variant="small" tone={tone} {...BAR_TEXT_PROPS} style={styles.hint}>
           {t('applyUnavailable.hint')}
         </AppText>
       )}
@@ -51,16 +52,15 @@ export function ApplyUnavailableNote({ availability }: ApplyUnavailableNoteProps
   );
 }
 
-const useStyles = createThemedStyles(({ tones }) => ({
+const styles = StyleSheet.create({
   note: {
+    minHeight: 28,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 6,
     borderRadius: radius.iconBox,
-    backgroundColor: tones.amber.background,
   },
   hint: { flexShrink: 1 },
-}));
+});

@@ -35,9 +35,8 @@ export function DesignTitle({ session }: { session: EditorSession }): ReactEleme
   async function renameDesign(): Promise<void> {
     const newName = await promptText({
       title: t('rename.action'),
-      message: t('rename.message', { maxLength: MAX_DESIGN_NAME_LENGTH }),
+      icon: Pencil,
       label: t('rename.label'),
-      confirmLabel: t('rename.confirm'),
       initialValue: name,
       maxLength: MAX_DESIGN_NAME_LENGTH,
       validate: text => (text === '' ? t('rename.empty') : null),

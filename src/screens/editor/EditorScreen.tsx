@@ -24,7 +24,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
       ) : (
         <EmptyState
           icon={FileX}
-          tone="amber"
+          tone="red"
           title={t(`load.${state.status}.title`)}
           message={t(`load.${state.status}.message`)}
           action={

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -23,6 +23,8 @@ interface ToolButtonProps {
 }
 
 const ICON_SIZE = 22;
+/** On a narrower screen, a quarter of the bar would cut the longest label. */
+const EQUAL_WIDTH_THRESHOLD = 375;
 
 export function ToolButton({
   icon,
@@ -34,6 +36,8 @@ export function ToolButton({
 }: ToolButtonProps): ReactElement {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualWidth = width / fontScale >= EQUAL_WIDTH_THRESHOLD;
   const tone = isExpanded ? 'blue' : 'default';
 
   return (
@@ -44,7 +48,12 @@ export function ToolButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       onPress={onPress}
-      style={[styles.button, !isShortScreen && styles.tall, isExpanded && styles.expanded]}
+      style={[
+        styles.button,
+        hasEqualWidth && styles.equalWidth,
+        !isShortScreen && styles.tall,
+        isExpanded && styles.expanded,
+      ]}
     >
       <View style={styles.icon}>
         {isBusy ? <Spinner /> : <Icon icon={icon} size={ICON_SIZE} tone={tone} />}
@@ -57,7 +66,6 @@ export function ToolButton({
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  // Each button grows from its label's width, so that the longest label is never cut.
   button: {
     flexGrow: 1,
     minWidth: sizes.row,
@@ -68,7 +76,8 @@ const useStyles = createThemedStyles(({ tones }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
-  tall: { minWidth: 68, minHeight: 54, gap: spacing.xs },
+  equalWidth: { flexBasis: 0 },
+  tall: { minHeight: 54, gap: spacing.xs },
   expanded: { backgroundColor: tones.blue.background },
   icon: { height: ICON_SIZE, justifyContent: 'center' },
 }));

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,6 +21,7 @@ interface TextFieldProps {
 /** Inside the frame's border. */
 const INPUT_HEIGHT = sizes.input - 2;
 const EXPANDED_INPUT_HEIGHT = 84;
+const AVERAGE_CHARACTER_WIDTH = typography.body.fontSize / 2;
 /** The counter appears only as the text nears its limit. */
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH * 0.8;
 
@@ -29,6 +30,7 @@ export function TextField({ session, element, isExpanded }: TextFieldProps): Rea
   const inputRef = useRef<TextInput>(null);
   const focusRequestCount = useStore(session.store, state => state.focusRequestCount);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [inputWidth, setInputWidth] = useState(Infinity);
   const { id: elementId, text } = element;
 
   // Android's back button hides the keyboard but keeps the focus, and `focus` would then do nothing.
@@ -46,7 +48,9 @@ export function TextField({ session, element, isExpanded }: TextFieldProps): Rea
   }, [focusRequestCount]);
 
   // A multi-line input aligns its text to the top on iOS, so padding centres the first two lines.
-  const textHeight = typography.body.lineHeight * fontScale * (text.includes('\n') ? 2 : 1);
+  const estimatedWidth = text.length * AVERAGE_CHARACTER_WIDTH * fontScale;
+  const lineCount = text.includes('\n') || estimatedWidth > inputWidth ? 2 : 1;
+  const textHeight = typography.body.lineHeight * fontScale * lineCount;
   const padding = Math.max((INPUT_HEIGHT - textHeight) / 2, 3);
 
   return (
@@ -57,6 +61,7 @@ export function TextField({ session, element, isExpanded }: TextFieldProps): Rea
       placeholder={t('text.placeholder')}
       value={text}
       multiline
+      onLayout={event => setInputWidth(event.nativeEvent.layout.width)}
       maxLength={MAX_TEXT_LENGTH}
       isCounterHidden={countCharacters(text) < COUNTER_THRESHOLD}
       selectTextOnFocus={text === t('text.initial')}
