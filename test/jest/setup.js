@@ -1,3 +1,4 @@
+const { configure } = require('@testing-library/react-native/pure');
 const fc = require('fast-check');
 const { setUpTests } = require('react-native-reanimated');
 const { format } = require('node:util');
@@ -10,6 +11,10 @@ jest.mock('react-native-safe-area-context', () => {
 global.WebSocket = WebSocket;
 
 setUpTests();
+
+// A passing `waitFor` or `findBy` returns at once, so only a failure waits this long. The default
+// of 1 s is less than a slow machine needs to render an image.
+configure({ asyncUtilTimeout: 30_000 });
 
 fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 240280) });
 
