@@ -21,7 +21,7 @@ export interface ReleaseBundle {
   modulePaths: string[];
 }
 
-export function toModulePath(sourcePath: string): string {
+export function getModulePath(sourcePath: string): string {
   return path.relative(PROJECT_ROOT, path.resolve(PROJECT_ROOT, sourcePath)).replace(/\\/g, '/');
 }
 
@@ -51,7 +51,7 @@ export async function buildReleaseBundle(
     filePath,
     code: await readFile(filePath, 'utf8'),
     sourceMapJson,
-    modulePaths: sources.map(toModulePath),
+    modulePaths: sources.map(getModulePath),
   };
 }
 

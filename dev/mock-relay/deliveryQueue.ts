@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from '../../src/platform/clock';
 
-export const DELIVERY_TIMEOUT_MS = 10_000;
+const DELIVERY_TIMEOUT_MS = 10_000;
 
 export interface DeliveryQueue {
   /** Calls `deliver` after `latencyMs` and after every earlier entry; synchronously when it can. */

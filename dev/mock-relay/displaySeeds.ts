@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 
-import type { LedState } from '../../src/contracts/deviceState';
+import { createSolidLedState } from '../../src/domain/ledState';
 import type { StoredFile } from './display/fileStorage';
 import type { DisplaySeed } from './display/simulatedDisplay';
 import { createLandscapePng, NIGHT_COLORS, SUNSET_COLORS } from './sample-files/landscapePng';
@@ -13,10 +13,6 @@ const FONTS_FILE_BYTES = 1_200_000;
 const NEARLY_FULL_FREE_BYTES = 512;
 const { outdated: OUTDATED_FIRMWARE, latest: LATEST_FIRMWARE } = TEST_FIRMWARE_VERSIONS;
 const BRIGHTNESS = { ledBrightness: 70, screenBrightness: 80 };
-
-function createSolidLedState(h: number, s: number): LedState {
-  return { mode: 'solid', h, s, v: 100, patternId: null };
-}
 
 /** Displays replace files and never modify their bytes, so all relays can share these. */
 const getSampleFiles = once(
@@ -54,7 +50,7 @@ export function createDisplaySeeds(): DisplaySeed[] {
       output: {
         ...BRIGHTNESS,
         activeMode: 'design',
-        ledState: createSolidLedState(210, 90),
+        ledState: createSolidLedState({ h: 210, s: 90, v: 100 }),
         screenContent: { type: 'file', name: 'sunset.png' },
       },
     },
@@ -67,7 +63,7 @@ export function createDisplaySeeds(): DisplaySeed[] {
       output: {
         ...BRIGHTNESS,
         activeMode: 'design',
-        ledState: createSolidLedState(0, 100),
+        ledState: createSolidLedState({ h: 0, s: 100, v: 100 }),
         screenContent: { type: 'file', name: 'on-air.gif' },
       },
     },
@@ -80,7 +76,7 @@ export function createDisplaySeeds(): DisplaySeed[] {
       output: {
         ...BRIGHTNESS,
         activeMode: 'solid',
-        ledState: createSolidLedState(145, 85),
+        ledState: createSolidLedState({ h: 145, s: 85, v: 100 }),
         screenContent: { type: 'blank' },
       },
     },

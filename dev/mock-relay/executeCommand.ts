@@ -1,16 +1,15 @@
 import {
-  MAX_CHUNK_BYTES,
-  payloadSchemas,
   type CommandPayload,
   type CommandType,
+  MAX_CHUNK_BYTES,
+  payloadSchemas,
+  READ_ONLY_COMMAND_TYPES,
 } from '../../src/contracts/commands';
 import { CommandError } from './commandError';
 import { describeFile } from './display/fileStorage';
 import type { SimulatedDisplay } from './display/simulatedDisplay';
 import { commandTypeSchema } from './faults';
 import { parsePayload } from './parsePayload';
-
-const READ_ONLY_COMMAND_TYPES: CommandType[] = ['hello', 'getInfo', 'listFiles'];
 
 type CommandHandler<Type extends CommandType> = (
   display: SimulatedDisplay,

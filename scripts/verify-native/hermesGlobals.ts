@@ -6,7 +6,7 @@ import {
   getPackageDirectory,
   getPackageName,
   type ReleaseBundle,
-  toModulePath,
+  getModulePath,
 } from '../releaseBundle';
 import { AVAILABLE_GLOBALS } from './availableGlobals';
 import { findGlobalReferences } from './globalReferences';
@@ -30,7 +30,7 @@ export function checkHermesGlobals(
     .filter(({ name }) => !AVAILABLE_GLOBALS.has(name) && !INJECTED_NAME_PATTERN.test(name))
     .flatMap(({ name, lineIndex, columnIndex }) => {
       const entry: Partial<SourceMapping> = sourceMap.findEntry(lineIndex, columnIndex);
-      const modulePath = toModulePath(entry.originalSource ?? '(generated code)');
+      const modulePath = getModulePath(entry.originalSource ?? '(generated code)');
       return isReviewed(name, modulePath)
         ? []
         : `${modulePath} uses ${name}. If that is safe, record why in reviewedGlobals.ts.`;

@@ -10,11 +10,10 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  isDisabled?: boolean;
 }
 
 /** One of several mutually exclusive choices. */
-export function Chip({ label, isSelected, onPress, isDisabled }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
   const tone = isSelected ? 'blue' : 'neutral';
   const borderColor = isSelected ? tones.blue.foreground : colors.transparent;
@@ -24,7 +23,6 @@ export function Chip({ label, isSelected, onPress, isDisabled }: ChipProps): Rea
       role="radio"
       label={label}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={styles.target}
     >

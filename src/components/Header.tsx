@@ -14,8 +14,8 @@ interface HeaderProps {
   subtitle?: string | null;
   onBack?: () => void;
   actions?: ReactNode;
-  /** `leading` leaves room for several actions; `large` is for a top-level screen. */
-  variant?: 'centered' | 'leading' | 'large';
+  /**  `large` is for a top-level screen. */
+  variant?: 'centered' | 'large';
 }
 
 export function Header({

@@ -13,7 +13,6 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   onPress: () => void;
   variant?: ButtonVariant;
   size?: number;
-  isRound?: boolean;
 }
 
 const ICON_SIZE_RATIO = 0.45;
@@ -22,13 +21,13 @@ export function IconButton({
   icon,
   variant = 'card',
   size = sizes.touchTarget,
-  isRound = false,
+
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
   const variantStyles = useButtonVariantStyles();
   const tone = BUTTON_TEXT_TONES[variant];
-  const shape = { width: size, height: size, borderRadius: isRound ? size / 2 : radius.control };
+  const shape = { width: size, height: size, borderRadius: radius.control };
 
   return (
     <Touchable {...touchableProps} style={[styles.button, shape, variantStyles[variant], style]}>

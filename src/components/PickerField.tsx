@@ -13,7 +13,7 @@ interface PickerFieldProps {
   onPress: () => void;
   icon?: LucideIcon;
   isInvalid?: boolean;
-  isDisabled?: boolean;
+
   style?: StyleProp<ViewStyle>;
 }
 

@@ -6,15 +6,14 @@ import { getTextColor, type TextTone } from './AppText';
 
 interface SpinnerProps {
   tone?: TextTone;
-  size?: 'small' | 'large';
 }
 
 /** Decorative: the adjacent text or the control's busy state tells a screen reader the same. */
-export function Spinner({ tone = 'secondary', size = 'small' }: SpinnerProps): ReactElement {
+export function Spinner({ tone = 'secondary' }: SpinnerProps): ReactElement {
   // ActivityIndicator ignores `aria-hidden` on both platforms.
   return (
     <View aria-hidden>
-      <ActivityIndicator size={size} color={getTextColor(useTheme(), tone)} />
+      <ActivityIndicator color={getTextColor(useTheme(), tone)} />
     </View>
   );
 }

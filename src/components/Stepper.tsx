@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../hooks/useDependencies';
 import { getAdjustableProps } from './adjustableProps';
@@ -16,11 +16,8 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
+
   onChange: (value: number) => void;
-  formatValue?: (value: number) => string;
-  isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 type Direction = 1 | -1;
@@ -33,19 +30,16 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
+
   onChange,
-  formatValue = String,
-  isDisabled = false,
-  style,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { clock, haptics } = useDependencies();
   const [heldDirection, setHeldDirection] = useState<Direction | null>(null);
-  const valueText = formatValue(value);
+  const valueText = String(value);
 
   function adjustValue(direction: Direction): void {
-    const nextValue = clamp(value + direction * step, min, max);
+    const nextValue = clamp(value + direction, min, max);
     if (nextValue === value) {
       setHeldDirection(null);
       return;
@@ -69,7 +63,7 @@ export function Stepper({
         variant="plain"
         icon={isIncrease ? Plus : Minus}
         label={t(isIncrease ? 'stepper.increase' : 'stepper.decrease', { label })}
-        isDisabled={isDisabled || (isIncrease ? value >= max : value <= min)}
+        isDisabled={isIncrease ? value >= max : value <= min}
         onPress={() => adjustValue(direction)}
         onLongPress={() => setHeldDirection(direction)}
         onPressOut={() => setHeldDirection(null)}
@@ -78,7 +72,7 @@ export function Stepper({
   }
 
   return (
-    <InputFrame style={[styles.frame, style]}>
+    <InputFrame style={styles.frame}>
       {renderButton(-1)}
       <View
         {...getAdjustableProps({
@@ -87,7 +81,6 @@ export function Stepper({
           valueText,
           min,
           max,
-          isDisabled,
           onAdjust: adjustValue,
         })}
         style={styles.value}

@@ -6,7 +6,7 @@ interface AdjustableOptions {
   valueText: string;
   min: number;
   max: number;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onAdjust: (direction: 1 | -1) => void;
 }
 

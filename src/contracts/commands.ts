@@ -14,9 +14,12 @@ import {
 export const MAX_CHUNK_BYTES = 32_768;
 export const MAX_SCHEDULED_PHASE_COUNT = 23;
 
-export const fileKindSchema = z.enum(['image', 'gif', 'other']);
+/** The commands that a display accepts during a firmware update. */
+export const READ_ONLY_COMMAND_TYPES: readonly CommandType[] = ['hello', 'getInfo', 'listFiles'];
 
-export const storageFileSchema = z.object({
+const fileKindSchema = z.enum(['image', 'gif', 'other']);
+
+const storageFileSchema = z.object({
   name: z.string(),
   sizeBytes: byteCountSchema,
   kind: fileKindSchema.catch('other'),

@@ -15,7 +15,7 @@ export const hsvSchema = z.object({
   v: percentSchema,
 });
 
-export const ledStateSchema = hsvSchema.extend({
+const ledStateSchema = hsvSchema.extend({
   mode: z.enum(['solid', 'pattern']),
   patternId: z.string().nullable(),
 });
@@ -29,7 +29,7 @@ export const patternStepSchema = z.object({
 /** Each plugin validates its own `settings` and `pluginData`, so a bad value cannot drop a state. */
 export const jsonObjectSchema = z.record(z.string(), z.unknown());
 
-export const screenContentSchema = z.discriminatedUnion('type', [
+const screenContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('blank') }),
   z.object({ type: z.literal('file'), name: z.string() }),
   z.object({
@@ -40,7 +40,7 @@ export const screenContentSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export const timerStateSchema = z.object({
+const timerStateSchema = z.object({
   runId: z.string(),
   phase: z.enum([...timerPhaseSchema.options, 'paused']),
   remainingSec: z.number().nonnegative(),
@@ -76,5 +76,5 @@ export type ScreenContent = z.infer<typeof screenContentSchema>;
 export type TimerPhase = z.infer<typeof timerPhaseSchema>;
 export type TimerState = z.infer<typeof timerStateSchema>;
 export type DeviceState = z.infer<typeof deviceStateSchema>;
-export type ActiveMode = DeviceState['activeMode'];
+
 export type StateReport = z.infer<typeof stateReportSchema>;

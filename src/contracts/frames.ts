@@ -4,7 +4,7 @@ import { percentSchema, stateReportSchema } from './deviceState';
 
 export const MAX_FRAME_BYTES = 1024 * 1024;
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'unknownDevice',
   'deviceOffline',
   'deviceBusy',
@@ -34,7 +34,7 @@ export const replyFrameSchema = z.object({
 
 export const errorDataSchema = z.object({ code: errorCodeSchema });
 
-export const firmwareProgressSchema = z.object({
+const firmwareProgressSchema = z.object({
   operation: z.literal('firmware'),
   status: z.enum(['running', 'completed', 'failed']),
   percent: percentSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const weatherConditionSchema = z.enum(['clear', 'cloudy', 'rain', 'snow', 'storm', 'fog']);
+const weatherConditionSchema = z.enum(['clear', 'cloudy', 'rain', 'snow', 'storm', 'fog']);
 
 export const weatherDataSchema = z.object({
   temperature: z.number(),

@@ -1,4 +1,4 @@
-/** What the relay has said about a device. `unconfirmed`: nothing yet on the current socket. */
+/** What the relay has reported about a device. `unconfirmed`: nothing yet on the current socket. */
 export type Presence = 'unconfirmed' | 'online' | 'deviceOffline' | 'noResponse' | 'unknownDevice';
 
 export type OfflineCause = 'noNetwork' | 'deviceOffline' | 'noResponse' | 'unknownDevice';

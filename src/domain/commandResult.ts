@@ -16,6 +16,7 @@ export type CommandState = { status: 'idle' } | { status: 'pending' } | CommandR
 
 export const IDLE_COMMAND: CommandState = { status: 'idle' };
 export const PENDING_COMMAND: CommandState = { status: 'pending' };
+export const UNAVAILABLE_FAILURE: CommandFailure = { status: 'failed', reason: 'unavailable' };
 
 export function isCommandFailure(command: CommandState): command is CommandFailure {
   return command.status === 'failed' || command.status === 'timedOut';

@@ -1,4 +1,4 @@
-export const DEVICE_ID_LENGTH = 12;
+const DEVICE_ID_LENGTH = 12;
 
 const GROUP_LENGTH = 4;
 
@@ -12,7 +12,7 @@ export type DeviceIdParseResult =
   | { status: 'wrongLength'; length: number };
 
 /** Removes separators and upper-cases ASCII letters. NFKC maps full-width characters to ASCII. */
-export function normalizeDeviceId(input: string): string {
+function normalizeDeviceId(input: string): string {
   return input
     .normalize('NFKC')
     .replace(SEPARATOR_PATTERN, '')

@@ -18,3 +18,14 @@ export function truncateText(text: string, maxLength: number): string {
   }
   return result;
 }
+
+/** Replaces each run of white space, including line breaks, with one space, and trims. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Truncates to `maxLength` characters, and appends an ellipsis when that removed any. */
+export function ellipsizeText(text: string, maxLength: number): string {
+  const truncatedText = truncateText(text, maxLength);
+  return truncatedText === text ? text : `${truncatedText.trimEnd()}…`;
+}

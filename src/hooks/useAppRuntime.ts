@@ -1,13 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { AppRuntime } from '../stores/appRuntime';
+import { useRequiredContext } from './useRequiredContext';
 
 export const AppRuntimeContext = createContext<AppRuntime | null>(null);
 
 export function useAppRuntime(): AppRuntime {
-  const runtime = useContext(AppRuntimeContext);
-  if (runtime === null) {
-    throw new Error('useAppRuntime requires an AppRuntimeContext provider.');
-  }
-  return runtime;
+  return useRequiredContext(AppRuntimeContext, 'AppRuntimeContext');
 }

@@ -1,13 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { AppDependencies } from '../platform/appDependencies';
+import { useRequiredContext } from './useRequiredContext';
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);
 
 export function useDependencies(): AppDependencies {
-  const dependencies = useContext(DependenciesContext);
-  if (dependencies === null) {
-    throw new Error('useDependencies requires a DependenciesContext provider.');
-  }
-  return dependencies;
+  return useRequiredContext(DependenciesContext, 'DependenciesContext');
 }

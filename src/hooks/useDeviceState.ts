@@ -3,6 +3,7 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DeviceSnapshot } from '../domain/device';
+import { subscribeToStores } from '../stores/subscribeToStores';
 import { useAppRuntime } from './useAppRuntime';
 
 /**
@@ -23,11 +24,7 @@ export function useDeviceState<Selection>(
           onChange();
         }
       }
-      const unsubscribers = [
-        devices.store.subscribe(handleChange),
-        controls.store.subscribe(handleChange),
-      ];
-      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+      return subscribeToStores([devices.store, controls.store], handleChange);
     },
     [controls, deviceId, devices, navigation],
   );

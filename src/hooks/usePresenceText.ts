@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { isOffline } from '../domain/availability';
+import { MINUTE_MS } from '../domain/duration';
 import { useAppRuntime } from './useAppRuntime';
 import { useAvailability } from './useAvailability';
 import { useCurrentTime } from './useCurrentTime';
 import { useNickname } from './useDevices';
-
-const MINUTE_MS = 60_000;
 
 /** `list` names both the state and the last seen time; `header` names only the more useful one. */
 export type PresenceTextStyle = 'list' | 'header';

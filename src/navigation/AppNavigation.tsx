@@ -33,7 +33,7 @@ export function AppNavigation(): ReactElement {
     }
     // The timer opens above the current screen, so an open editor keeps its changes.
     return dependencies.notifier.subscribeToPresses(deviceId => {
-      if (deviceId in devices.store.getState().devices) {
+      if (devices.isPaired(deviceId)) {
         navigation.navigate('Timer', { deviceId });
       }
     });

@@ -37,7 +37,7 @@ function convertToPairingFailure(failure: CommandFailure): PairingFailure {
 }
 
 function createDefaultNickname({ devices, i18n }: AppCore): string {
-  const nicknames = Object.values(devices.store.getState().devices).map(({ nickname }) => nickname);
+  const nicknames = devices.listDevices().map(({ nickname }) => nickname);
   let nickname = i18n.t('pairing:defaultNickname');
   for (let number = 2; nicknames.includes(nickname); number += 1) {
     nickname = i18n.t('pairing:numberedNickname', { number });
@@ -53,7 +53,7 @@ export async function pairDevice(
   signal: AbortSignal,
 ): Promise<PairingResult> {
   const { availability, devices, relay } = core;
-  if (deviceId in devices.store.getState().devices) {
+  if (devices.isPaired(deviceId)) {
     return { status: 'alreadyPaired' };
   }
   if (!availability.store.getState().hasNetwork) {

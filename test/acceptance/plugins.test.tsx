@@ -302,12 +302,12 @@ describe('Home', () => {
     expect(getHomePreview().getByText('Time’s up')).toBeOnTheScreen();
   });
 
-  it('shows a neutral face for invalid settings', async () => {
+  it('shows a placeholder for invalid settings', async () => {
     await renderApp(displayPlugin('countdown', { label: 'Launch', target: 'soon' }));
     expect(getHomePreview().getByText('No preview')).toBeOnTheScreen();
   });
 
-  it('shows a neutral face for an unknown plugin', async () => {
+  it('shows a placeholder for an unknown plugin', async () => {
     const app = await renderApp();
     const screenContent = { type: 'plugin', plugin: 'calendar', settings: {} };
     const data = { ...app.relay.getDisplay(DEVICE_ID).getState(), screenContent };

@@ -38,7 +38,7 @@ test.each(RECORD_TYPES)(
       fixture.map(([key, record]) => [key, JSON.stringify(record)]),
     );
 
-    const { records } = await createRecordStore(keyValueStore).readRecords(recordType);
+    const records = await createRecordStore(keyValueStore).readRecords(recordType);
 
     expect(records.map(({ value }) => value)).toEqual(fixture.map(([, record]) => record.data));
   },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { TimerState } from '../../../src/contracts/deviceState';
+import { formatCountdown } from '../../../src/domain/timer/timerView';
 import type { DisplaySnapshot } from '../control/relaySnapshot';
 import { PluginScreen } from './PluginScreen';
-import { formatDuration, TextScreen } from './TextScreen';
+import { TextScreen } from './TextScreen';
 
 const PHASE_LABELS: Record<TimerState['phase'], string> = {
   work: 'Focus',
@@ -20,7 +21,7 @@ export function DisplayScreen({ display }: { display: DisplaySnapshot }): ReactE
   if (timerState !== null) {
     const { phase, remainingSec, color } = timerState;
     return (
-      <TextScreen title={PHASE_LABELS[phase]} value={formatDuration(remainingSec)} color={color} />
+      <TextScreen title={PHASE_LABELS[phase]} value={formatCountdown(remainingSec)} color={color} />
     );
   }
   switch (screenContent.type) {

@@ -7,13 +7,6 @@ interface TextScreenProps {
   color?: string;
 }
 
-/** `mm:ss`, or `h:mm:ss` from one hour. */
-export function formatDuration(durationSec: number): string {
-  const hours = Math.floor(durationSec / 3600);
-  const minutesAndSeconds = new Date(durationSec * 1000).toISOString().slice(14, 19);
-  return hours === 0 ? minutesAndSeconds : `${hours}:${minutesAndSeconds}`;
-}
-
 export function TextScreen({ title, value, details = [], color }: TextScreenProps): ReactElement {
   return (
     <>

@@ -1,4 +1,5 @@
 import type { DeviceState, Hsv, PatternStep } from '../../../src/contracts/deviceState';
+import { createSolidLedState } from '../../../src/domain/ledState';
 import type { Clock } from '../../../src/platform/clock';
 import { CommandError } from '../commandError';
 import type { FileStorage, StoredFile } from './fileStorage';
@@ -57,8 +58,8 @@ export function createDisplayOutput(options: DisplayOutputOptions): DisplayOutpu
       const { patternId } = getState().ledState;
       return patternId === null ? null : stepsByPatternId.get(patternId) ?? null;
     },
-    setSolid({ h, s, v }, preserveActiveMode = false) {
-      setLedState({ mode: 'solid', h, s, v, patternId: null }, preserveActiveMode);
+    setSolid(color, preserveActiveMode = false) {
+      setLedState(createSolidLedState(color), preserveActiveMode);
     },
     setPattern(patternId, steps, preserveActiveMode = false) {
       if (steps !== undefined) {

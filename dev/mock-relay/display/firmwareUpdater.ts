@@ -4,8 +4,8 @@ import type { CancelTimer, Clock } from '../../../src/platform/clock';
 import { CommandError } from '../commandError';
 
 export const FIRMWARE_OUTCOMES = ['success', 'failedEvent', 'oldVersion', 'stall'] as const;
-export const FIRMWARE_STEP_MS = 1000;
-export const FIRMWARE_RESTART_MS = 3000;
+const FIRMWARE_STEP_MS = 1000;
+const FIRMWARE_RESTART_MS = 3000;
 export const FIRMWARE_STALL_TIMEOUT_MS = 120_000;
 
 const STEP_PERCENT = 10;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { PriceData, TeamsData, WeatherData } from '../../../src/contracts/pluginData';
+import { DAY_MS } from '../../../src/domain/duration';
 import { CommandError } from '../commandError';
 import { parsePayload } from '../parsePayload';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const BITCOIN_PRICE_USD = 97_250;
 
 const PLUGINS_WITHOUT_DATA = [

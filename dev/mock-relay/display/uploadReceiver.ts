@@ -4,7 +4,7 @@ import { CommandError } from '../commandError';
 import type { FileStorage, StoredFile } from './fileStorage';
 
 /** Counted from the latest chunk: a 2 MB upload at 256 kbit/s takes longer than this in total. */
-export const UPLOAD_TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 30_000;
 
 type UploadChunk = CommandPayload<'uploadFile'>;
 

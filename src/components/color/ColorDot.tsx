@@ -7,17 +7,11 @@ import { radius } from '../../theme/metrics';
 interface ColorDotProps {
   color: string;
   size?: number;
-  testID?: string;
 }
 
 /** Decorative. Its border keeps white and black visible on any surface. */
-export function ColorDot({ color, size = 26, testID }: ColorDotProps): ReactElement {
-  return (
-    <View
-      testID={testID}
-      style={[useStyles().dot, { width: size, height: size, backgroundColor: color }]}
-    />
-  );
+export function ColorDot({ color, size = 26 }: ColorDotProps): ReactElement {
+  return <View style={[useStyles().dot, { width: size, height: size, backgroundColor: color }]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -15,7 +15,7 @@ export interface WheelProps {
   isDisabled?: boolean;
 }
 
-/** The thumbs move on every frame; React hears of a drag only this often. */
+/** The thumbs move on every frame; `onChange` is called at most this often during a drag. */
 const REPORT_INTERVAL_MS = 100;
 
 /** Returns the wheel's gesture and the colour to draw, which follows `value` between drags. */

@@ -23,7 +23,6 @@ interface DateTimeFieldProps {
   onChange: (value: number) => void;
   hint?: string;
   error?: string | null;
-  isDisabled?: boolean;
 }
 
 /**
@@ -37,7 +36,6 @@ export function DateTimeField({
   onChange,
   hint,
   error,
-  isDisabled = false,
 }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation(['plugins', 'common']);
   const { presentation, PickerView } = useDependencies().dateTimePicker;
@@ -65,14 +63,13 @@ export function DateTimeField({
               value={pickerMode === 'date' ? formatDate(value) : formatTime(value)}
               icon={pickerMode === 'date' ? Calendar : Clock}
               isInvalid={Boolean(error)}
-              isDisabled={isDisabled}
               onPress={() => togglePicker(pickerMode)}
               style={styles[pickerMode]}
             />
           ))}
         </View>
       </FieldLayout>
-      {openMode !== null && !isDisabled && (
+      {openMode !== null && (
         <View style={presentation === 'inline' && styles.inlinePicker}>
           <PickerView
             key={openMode}

@@ -9,17 +9,11 @@ import { InlineStatus } from '../InlineStatus';
 interface CommandStatusProps {
   deviceId: string;
   command: CommandState;
-  /** Without it, an acked command shows nothing. */
-  successMessage?: string;
+
   onRetry: () => void;
 }
 
-export function CommandStatus({
-  deviceId,
-  command,
-  successMessage,
-  onRetry,
-}: CommandStatusProps): ReactElement {
+export function CommandStatus({ deviceId, command, onRetry }: CommandStatusProps): ReactElement {
   const { t } = useTranslation('commands');
   const describeFailure = useDescribeFailure();
   const canSend = useCanSend(deviceId);
@@ -34,11 +28,8 @@ export function CommandStatus({
       />
     );
   }
-  if (command.status === 'pending') {
-    return <InlineStatus status="pending" message={t('pending')} />;
-  }
-  return command.status === 'acked' && successMessage && canSend ? (
-    <InlineStatus status="success" message={successMessage} />
+  return command.status === 'pending' ? (
+    <InlineStatus status="pending" message={t('pending')} />
   ) : (
     <InlineStatus status="idle" />
   );

@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 import type { PatternStep } from '../../contracts/deviceState';
 import { LED_OFF_COLOR } from '../../domain/patterns/ledSteps';
 import { durationsMs } from '../../theme/metrics';
-import { getLedOpacity } from './useLedSteps';
+import { getLedOpacity } from './getLedOpacity';
 
 interface DeviceGlowProps {
   steps: readonly PatternStep[];

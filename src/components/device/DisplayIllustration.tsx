@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { MINUTE_MS } from '../../domain/duration';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDependencies } from '../../hooks/useDependencies';
 import { hardwareColors } from '../../theme/colors';
@@ -31,7 +32,7 @@ function StatusFace({ icon: StatusIcon, text }: { icon: LucideIcon; text: string
 
 function ClockFace(): ReactElement {
   const uses24HourClock = useDependencies().localeProvider.uses24HourClock();
-  const time = moment(useCurrentTime(60_000));
+  const time = moment(useCurrentTime(MINUTE_MS));
   return (
     <>
       <Text allowFontScaling={false} style={styles.headline}>

@@ -9,7 +9,7 @@ import { LED_OFF_COLOR } from '../../domain/patterns/ledSteps';
 import { hardwareColors } from '../../theme/colors';
 import { durationsMs } from '../../theme/metrics';
 import { useLedColors } from './useLedColors';
-import { getLedOpacity } from './useLedSteps';
+import { getLedOpacity } from './getLedOpacity';
 
 interface LedRowProps {
   steps: readonly PatternStep[];

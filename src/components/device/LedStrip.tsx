@@ -8,16 +8,16 @@ import { type LedSource, useLedSteps } from './useLedSteps';
 
 interface LedStripProps {
   leds: LedSource;
-  brightness?: number;
+
   width?: number;
 }
 
 /** The seven LEDs alone, in a dark capsule. */
-export function LedStrip({ leds, brightness = 100, width = 124 }: LedStripProps): ReactElement {
+export function LedStrip({ leds, width = 124 }: LedStripProps): ReactElement {
   const pitch = Math.floor(width / 8);
   return (
     <View style={[styles.strip, { width, height: pitch * 2 }]}>
-      <LedRow steps={useLedSteps(leds)} brightness={brightness} pitch={pitch} />
+      <LedRow steps={useLedSteps(leds)} brightness={100} pitch={pitch} />
     </View>
   );
 }

@@ -12,9 +12,7 @@ interface PromptDialogProps extends PromptOptions {
 export function PromptDialog({
   label,
   initialValue = '',
-  placeholder,
   maxLength,
-  confirmLabel,
   validate,
   onResult,
   ...content
@@ -39,7 +37,7 @@ export function PromptDialog({
       isDismissible={text === initialValue}
       onClose={cancel}
       actions={[
-        { label: confirmLabel ?? t('save'), onPress: submitText },
+        { label: t('save'), onPress: submitText },
         { label: t('cancel'), variant: 'secondary', onPress: cancel },
       ]}
     >
@@ -47,7 +45,6 @@ export function PromptDialog({
         label={label}
         value={text}
         error={error}
-        placeholder={placeholder}
         maxLength={maxLength}
         autoFocus
         selectTextOnFocus

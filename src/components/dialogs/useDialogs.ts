@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import type { ButtonVariant } from '../buttonVariants';
 import type { DialogContent } from '../Dialog';
 
@@ -16,9 +17,9 @@ export interface ChooseOptions<Value> extends DialogContent {
 export interface PromptOptions extends DialogContent {
   label: string;
   initialValue?: string;
-  placeholder?: string;
+
   maxLength?: number;
-  confirmLabel?: string;
+
   /** Returns an error message for the trimmed text, or null when it is valid. */
   validate?: (text: string) => string | null;
 }
@@ -35,9 +36,5 @@ export interface Dialogs {
 export const DialogsContext = createContext<Dialogs | null>(null);
 
 export function useDialogs(): Dialogs {
-  const dialogs = useContext(DialogsContext);
-  if (dialogs === null) {
-    throw new Error('useDialogs requires a UiProvider.');
-  }
-  return dialogs;
+  return useRequiredContext(DialogsContext, 'UiProvider');
 }

@@ -1,5 +1,6 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 
 export type OverlayKind = 'sheet' | 'dialog';
 
@@ -23,9 +24,5 @@ export const OverlayStoreContext = createContext<OverlayStore | null>(null);
 export const OverlayKindContext = createContext<OverlayKind | null>(null);
 
 export function useOverlayStore(): OverlayStore {
-  const store = useContext(OverlayStoreContext);
-  if (store === null) {
-    throw new Error('Sheet and Dialog require a UiProvider.');
-  }
-  return store;
+  return useRequiredContext(OverlayStoreContext, 'UiProvider');
 }

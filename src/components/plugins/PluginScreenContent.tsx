@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReportedPlugin } from '../../hooks/plugins/useReportedPlugin';
-import { IconFace } from './faces/IconFace';
+import { IconContent } from './content/IconContent';
 
 /** The device's plugin with the settings and data that it reports, in the 240x280 screen. */
 export function PluginScreenContent({ deviceId }: { deviceId: string }): ReactElement {
@@ -11,14 +11,14 @@ export function PluginScreenContent({ deviceId }: { deviceId: string }): ReactEl
   const reported = useReportedPlugin(deviceId);
   if (!reported?.settings) {
     return (
-      <IconFace
+      <IconContent
         background="graphite"
         icon={Puzzle}
-        title={t('face.unknown')}
-        caption={t('face.noPreview')}
+        title={t('content.unknown')}
+        caption={t('content.noPreview')}
       />
     );
   }
   const { plugin, settings, pluginData } = reported;
-  return <plugin.Face settings={settings} pluginData={pluginData} />;
+  return <plugin.Content settings={settings} pluginData={pluginData} />;
 }

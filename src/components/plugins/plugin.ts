@@ -48,10 +48,10 @@ export interface SummaryContext {
   time: number;
 }
 
-export interface FaceProps<Settings = PluginSettings> {
+export interface PluginContentProps<Settings = PluginSettings> {
   /** In a preview, a text setting can be empty or invalid. */
   settings: Settings;
-  /** What the desktop reported for exactly these settings. The face validates it. */
+  /** What the desktop reported for exactly these settings. The component validates it. */
   pluginData?: unknown;
 }
 
@@ -66,5 +66,5 @@ export interface Plugin<Settings extends PluginSettings = PluginSettings> {
   /** True when sending `settings` takes the plugin off the screen. */
   isTurnedOff?(settings: Settings): boolean;
   /** A component that fills the 240x280 screen. */
-  Face(props: FaceProps<Settings>): ReactElement;
+  Content(props: PluginContentProps<Settings>): ReactElement;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../contracts/deviceState';
-import { formatCountdown } from '../../domain/timer/timerView';
+import { formatCountdown, hasHourDigits } from '../../domain/timer/timerView';
 import { useTimerView } from '../../hooks/timer/useTimerView';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { getReadableTextColor } from '../../theme/timerColors';
@@ -33,7 +33,11 @@ export function TimerScreenContent({ deviceId }: { deviceId: string }): ReactEle
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.countdown, timer.remainingSec >= 3600 && styles.longCountdown, { color }]}
+        style={[
+          styles.countdown,
+          hasHourDigits(timer.remainingSec) && styles.longCountdown,
+          { color },
+        ]}
       >
         {countdown}
       </Text>

@@ -21,7 +21,7 @@ const placementSchema = z.object({
   z: z.int(),
 });
 
-export const textElementSchema = placementSchema.extend({
+const textElementSchema = placementSchema.extend({
   kind: z.literal('text'),
   text: z.string(),
   fontSize: z.int().min(MIN_FONT_SIZE).max(MAX_FONT_SIZE),
@@ -29,7 +29,7 @@ export const textElementSchema = placementSchema.extend({
   color: hexColorSchema,
 });
 
-export const imageElementSchema = placementSchema.extend({
+const imageElementSchema = placementSchema.extend({
   kind: z.enum(['image', 'gif']),
   /** A name in the `FileStore`. */
   fileName: z.string(),

@@ -1,9 +1,9 @@
-import { countCharacters, truncateText } from '../text';
+import { collapseWhitespace, countCharacters, truncateText } from '../text';
 import { MAX_DESIGN_NAME_LENGTH } from './design';
 
 /** Collapses whitespace and truncates. The result is empty when `name` is blank. */
 export function normalizeDesignName(name: string): string {
-  return truncateText(name.replace(/\s+/g, ' ').trim(), MAX_DESIGN_NAME_LENGTH).trim();
+  return truncateText(collapseWhitespace(name), MAX_DESIGN_NAME_LENGTH).trim();
 }
 
 /** Appends the first suffix that gives an unused name. `name` is shortened, never the suffix. */

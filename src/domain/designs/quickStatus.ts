@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { hexColorSchema, type LedState } from '../../contracts/deviceState';
 import { convertHexToHsv } from '../color';
+import { createSolidLedState } from '../ledState';
 import type { Design } from './design';
 import type { TemplateId } from './templates';
 
@@ -15,5 +16,5 @@ export type QuickStatus =
   | { type: 'pinned'; id: string; label: string; color: string; design: Design };
 
 export function getStatusLedState({ color }: Pick<QuickStatus, 'color'>): LedState {
-  return { mode: 'solid', ...convertHexToHsv(color), patternId: null };
+  return createSolidLedState(convertHexToHsv(color));
 }

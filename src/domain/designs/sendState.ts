@@ -45,6 +45,8 @@ export type SendResult =
   | { status: 'cancelled' }
   | { status: 'failed'; failure: SendFailure };
 
+export const CANCELLED_SEND: SendResult = { status: 'cancelled' };
+
 export function getSendErrorCode(failure: SendFailure): ErrorCode | null {
   return failure.type === 'command' ? getErrorCode(failure.failure) : null;
 }

@@ -52,9 +52,11 @@ export function fadeFrames(durationMs: number, frames: readonly string[]): Patte
   return frames.map(frame => ({ colors: parseFrame(frame), durationMs, transition: 'fade' }));
 }
 
-/** Returns the frames of `tape` moving to the right. A tape may be longer than the strip. */
-export function scrollTape(tape: string): string[] {
-  return range(tape.length, 0, -1).map(offset => (tape + tape).slice(offset, offset + LED_COUNT));
+/** Returns the frames of `sequence` moving to the right. It may be longer than the strip. */
+export function scrollFrames(sequence: string): string[] {
+  return range(sequence.length, 0, -1).map(offset =>
+    (sequence + sequence).slice(offset, offset + LED_COUNT),
+  );
 }
 
 /** Appends the frames in reverse order, without repeating the first and the last. */

@@ -1,7 +1,8 @@
 import moment from 'moment';
+import { DAY_MS } from '../duration';
 
 const J2000_TIME = Date.UTC(2000, 0, 1, 12);
-const JULIAN_CENTURY_MS = 36_525 * 24 * 60 * 60 * 1000;
+const JULIAN_CENTURY_MS = 36_525 * DAY_MS;
 
 /** Each quarter of the cycle starts with its principal phase. */
 const QUARTERS = [
@@ -20,8 +21,8 @@ export interface LunarPhase {
   isWaxing: boolean;
 }
 
-function sinDegrees(angle: number): number {
-  return Math.sin((angle * Math.PI) / 180);
+function getSine(degrees: number): number {
+  return Math.sin((degrees * Math.PI) / 180);
 }
 
 /**
@@ -35,12 +36,12 @@ export function getElongation(time: number): number {
   const moonAnomaly = 134.9633964 + 477_198.8675055 * centuries;
   const elongation =
     meanElongation +
-    6.289 * sinDegrees(moonAnomaly) -
-    2.1 * sinDegrees(sunAnomaly) +
-    1.274 * sinDegrees(2 * meanElongation - moonAnomaly) +
-    0.658 * sinDegrees(2 * meanElongation) +
-    0.214 * sinDegrees(2 * moonAnomaly) +
-    0.11 * sinDegrees(meanElongation);
+    6.289 * getSine(moonAnomaly) -
+    2.1 * getSine(sunAnomaly) +
+    1.274 * getSine(2 * meanElongation - moonAnomaly) +
+    0.658 * getSine(2 * meanElongation) +
+    0.214 * getSine(2 * moonAnomaly) +
+    0.11 * getSine(meanElongation);
   return ((elongation % 360) + 360) % 360;
 }
 
@@ -55,7 +56,7 @@ export function getLunarPhase(time: number): LunarPhase {
   const elongation = getElongation(time);
   return {
     name: startQuarter === endQuarter ? endQuarter.intermediatePhase : endQuarter.principalPhase,
-    illumination: sinDegrees(elongation / 2) ** 2,
+    illumination: getSine(elongation / 2) ** 2,
     isWaxing: elongation < 180,
   };
 }

@@ -17,7 +17,7 @@ export function formatInteger(value: number): string {
   return formatDecimal(value, 0);
 }
 
-/** The amount alone; a face shows the currency code beside it. */
+/** The amount alone; the plugin shows the currency code beside it. */
 export function formatPrice(price: number): string {
   if (Math.abs(price) >= 10_000) {
     return formatInteger(price);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters } from '../text';
+import { collapseWhitespace, countCharacters } from '../text';
 import { countDaysSince } from './calendarDate';
 import type { InputError, SettingRule } from './settings';
 
@@ -20,10 +20,6 @@ const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u206
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** For text that the desktop looks up. NFKC turns full-width characters into ASCII. */
 function normalizeQuery(text: string): string {

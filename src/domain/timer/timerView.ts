@@ -61,7 +61,11 @@ export function getRoundProgress(view: TimerView | null): number {
   return (view?.run?.completedWork ?? 0) + elapsedFraction;
 }
 
+export function hasHourDigits(remainingSec: number): boolean {
+  return remainingSec >= 3600;
+}
+
 /** Formats as `05:00`, or as `1:30:00` from one hour. */
 export function formatCountdown(remainingSec: number): string {
-  return moment.utc(remainingSec * 1000).format(remainingSec >= 3600 ? 'H:mm:ss' : 'mm:ss');
+  return moment.utc(remainingSec * 1000).format(hasHourDigits(remainingSec) ? 'H:mm:ss' : 'mm:ss');
 }

@@ -1,12 +1,10 @@
-import Timer from 'lucide-react-native/icons/timer';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs } from '../../components/dialogs/useDialogs';
-import { useToast } from '../../components/toast/useToast';
 import { getStatusLedState, type QuickStatus } from '../../domain/designs/quickStatus';
-import type { SendRequest, SendResult } from '../../domain/designs/sendState';
+import { CANCELLED_SEND, type SendRequest, type SendResult } from '../../domain/designs/sendState';
 import { useTimerGuard } from '../timer/useTimerGuard';
+import { useTimerStopPrompt } from '../timer/useTimerStopPrompt';
 import { useAppRuntime } from '../useAppRuntime';
 import { useFormatTime } from '../useFormatTime';
 import { useSendFeedback } from './useSendFeedback';
@@ -30,23 +28,20 @@ export interface SendActions {
   retrySend(): Promise<SendResult>;
 }
 
-const CANCELLED: SendResult = { status: 'cancelled' };
-
 /** Sends after asking about a running timer. Pair it with `SendProgressCard`. */
 export function useSendDesign(deviceId: string): SendActions {
-  const { t } = useTranslation(['apply', 'timer']);
-  const { designs, devices, timer } = useAppRuntime();
+  const { t } = useTranslation('apply');
+  const { designs, devices } = useAppRuntime();
   const guardTimer = useTimerGuard(deviceId);
   const presentResult = useSendFeedback(deviceId);
   const formatTime = useFormatTime();
-  const { confirm } = useDialogs();
-  const { showError } = useToast();
+  const promptTimerStop = useTimerStopPrompt();
 
   return useMemo(() => {
     const { sendContent, retrySend } = designs.sender;
 
     async function runSend(send: () => Promise<SendResult>): Promise<SendResult> {
-      return (await guardTimer()) ? presentResult(await send()) : CANCELLED;
+      return (await guardTimer()) ? presentResult(await send()) : CANCELLED_SEND;
     }
 
     function createRequest(status: QuickStatus, untilTime?: number): SendRequest {
@@ -60,18 +55,8 @@ export function useSendDesign(deviceId: string): SendActions {
 
     /** Unlike `guardTimer`, names the device, which need not be the one on screen. */
     function guardNamedTimer(id: string): Promise<boolean> {
-      const device = devices.store.getState().devices[id]?.nickname;
-      return timer.guardChange(id, {
-        confirmStop: () =>
-          confirm({
-            title: t('timer:guard.title'),
-            message: t('timerRunningOn', { device }),
-            confirmLabel: t('timer:guard.confirm'),
-            cancelLabel: t('timer:guard.cancel'),
-            icon: Timer,
-          }),
-        reportFailure: () => showError(t('timer:guard.failed')),
-      });
+      const device = devices.getDevice(id)?.nickname;
+      return promptTimerStop(id, t('timerRunningOn', { device }));
     }
 
     return {
@@ -82,24 +67,13 @@ export function useSendDesign(deviceId: string): SendActions {
       async sendQuickStatusToDevices(deviceIds, status, untilTime, onResult) {
         const request = createRequest(status, untilTime);
         const sends: Promise<void>[] = [];
-        // The questions come one after another, but the sends overlap.
+        // The prompts are sequential, but the sends are concurrent.
         for (const id of deviceIds) {
-          const send = (await guardNamedTimer(id)) ? sendContent(id, request) : CANCELLED;
+          const send = (await guardNamedTimer(id)) ? sendContent(id, request) : CANCELLED_SEND;
           sends.push(Promise.resolve(send).then(result => onResult({ deviceId: id, result })));
         }
         await Promise.all(sends);
       },
     };
-  }, [
-    confirm,
-    designs,
-    deviceId,
-    devices,
-    formatTime,
-    guardTimer,
-    presentResult,
-    showError,
-    t,
-    timer,
-  ]);
+  }, [designs, deviceId, devices, formatTime, guardTimer, presentResult, promptTimerStop, t]);
 }

@@ -8,6 +8,7 @@ import { useDialogs } from '../../components/dialogs/useDialogs';
 import { useToast } from '../../components/toast/useToast';
 import type { Reductions } from '../../domain/designs/cachedImage';
 import {
+  CANCELLED_SEND,
   getSendErrorCode,
   type SendFailure,
   type SendResult,
@@ -62,7 +63,7 @@ export function useSendFeedback(deviceId: string): (result: SendResult) => Promi
           return presentResult(await sender.retrySend(deviceId, { replacesPrevious: true }));
         }
         sender.cancelSend(deviceId);
-        return { status: 'cancelled' };
+        return CANCELLED_SEND;
       }
 
       async function presentResult(result: SendResult): Promise<SendResult> {

@@ -2,7 +2,11 @@ import { type ImagePickerResponse, launchImageLibrary } from 'react-native-image
 
 import type { ImagePicker, ImagePickResult } from '../imagePicker';
 
-function toPickResult({ didCancel, errorCode, assets }: ImagePickerResponse): ImagePickResult {
+function convertToPickResult({
+  didCancel,
+  errorCode,
+  assets,
+}: ImagePickerResponse): ImagePickResult {
   if (didCancel) {
     return { status: 'cancelled' };
   }
@@ -23,7 +27,7 @@ export const nativeImagePicker: ImagePicker = {
         selectionLimit: 1,
         assetRepresentationMode: 'current',
       });
-      return toPickResult(response);
+      return convertToPickResult(response);
     } catch {
       return { status: 'failed' };
     }

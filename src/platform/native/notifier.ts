@@ -2,6 +2,7 @@ import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
 import type { TFunction } from 'i18next';
 import { Linking, Platform } from 'react-native';
 
+import { SECOND_MS } from '../../domain/duration';
 import type { Clock } from '../clock';
 import type { KeyValueStore } from '../keyValueStore';
 import type { Notifier, ScheduledNotification } from '../notifier';
@@ -20,8 +21,6 @@ interface NativeNotifierOptions {
   translate: TFunction<'system'>;
 }
 
-const MILLISECONDS_PER_SECOND = 1000;
-
 export function createNativeNotifier(options: NativeNotifierOptions): Notifier {
   const { clock, permissionStore, presses, translate } = options;
 
@@ -35,8 +34,7 @@ export function createNativeNotifier(options: NativeNotifierOptions): Notifier {
     await notifee.createTriggerNotification(createNotificationContent(notification), {
       type: TriggerType.TIMESTAMP,
       // iOS truncates to whole seconds, which would fire before the phase ends.
-      timestamp:
-        Math.ceil(notification.triggerTime / MILLISECONDS_PER_SECOND) * MILLISECONDS_PER_SECOND,
+      timestamp: Math.ceil(notification.triggerTime / SECOND_MS) * SECOND_MS,
       // Doze defers every other alarm type. Without the permission notifee drops an alarm silently,
       // so WorkManager schedules the notification instead.
       alarmManager: allowsExactAlarms(settings) ? { type: AlarmType.SET_ALARM_CLOCK } : undefined,

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getAvailableVersion } from '../../domain/firmware';
+import { areLedsOff } from '../../domain/ledState';
 import { useDesignCount } from '../../hooks/designs/useDesignCount';
 import { usePluginSummary } from '../../hooks/plugins/usePluginSummary';
 import { useTimerSummary } from '../../hooks/timer/useTimerSummary';
@@ -42,7 +43,7 @@ function LedsTile({ deviceId, onPress }: FeatureTileProps): ReactElement {
   const { t } = useTranslation('home');
   const brightness = useDeviceState(deviceId, state => Math.round(state.ledBrightness));
   const mode = useDeviceState(deviceId, ({ ledState }) =>
-    ledState.mode === 'solid' && ledState.v === 0 ? 'off' : ledState.mode,
+    areLedsOff(ledState) ? 'off' : ledState.mode,
   );
   const subtitle = t(`tiles.ledSummary.${mode ?? 'unknown'}`, { brightness });
   return (

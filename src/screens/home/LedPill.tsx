@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { ColorDot } from '../../components/color/ColorDot';
 import { Pill } from '../../components/Pill';
 import { convertHsvToHex } from '../../domain/color';
-import { getLedSteps } from '../../domain/patterns/ledSteps';
+import { areLedsOff } from '../../domain/ledState';
+import { getLedSteps, LED_OFF_COLOR } from '../../domain/patterns/ledSteps';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { usePatternName } from '../../hooks/usePatternName';
 
 const SWATCH_SIZE = 11;
-const UNLIT_COLOR_PATTERN = /^#0{6}$/;
 
 function Swatch({ color }: { color: string }): ReactElement {
   return (
@@ -32,7 +32,7 @@ export function LedPill({ deviceId }: { deviceId: string }): ReactElement | null
   }
   if (!timerColor && ledState.mode === 'pattern') {
     const colors = getLedSteps(ledState).flatMap(step => step.colors);
-    const litColor = colors.find(color => !UNLIT_COLOR_PATTERN.test(color));
+    const litColor = colors.find(color => color !== LED_OFF_COLOR);
     return (
       <Pill
         label={getPatternName(ledState.patternId)}
@@ -40,7 +40,7 @@ export function LedPill({ deviceId }: { deviceId: string }): ReactElement | null
       />
     );
   }
-  if (!timerColor && ledState.v === 0) {
+  if (!timerColor && areLedsOff(ledState)) {
     return <Pill icon={LightbulbOff} label={t('ledsOff')} />;
   }
   const color = timerColor ?? convertHsvToHex(ledState);

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '../../components/Pill';
 import { isOffline } from '../../domain/availability';
-import { useDisplayedDesignName } from '../../hooks/designs/useDisplayedDesignName';
+import { useDisplayedContent } from '../../hooks/designs/useDisplayedContent';
 import { useActivePluginName } from '../../hooks/plugins/useActivePluginName';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -26,7 +26,7 @@ export function ModePill({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation('home');
   const activeMode = useDeviceState(deviceId, state => state.activeMode);
   const isDeviceOffline = isOffline(useAvailability(deviceId));
-  const designName = useDisplayedDesignName(deviceId);
+  const designName = useDisplayedContent(deviceId)?.name;
   const pluginName = useActivePluginName(deviceId);
 
   if (activeMode === null) {

@@ -7,7 +7,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ColorPicker } from '../../components/color/ColorPicker';
 import { LedStrip } from '../../components/device/LedStrip';
-import type { Hsv, LedState } from '../../contracts/deviceState';
+import type { Hsv } from '../../contracts/deviceState';
+import { areLedsOff, createSolidLedState } from '../../domain/ledState';
 import { getLedSteps } from '../../domain/patterns/ledSteps';
 import { useCanSend } from '../../hooks/useAvailability';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -16,7 +17,7 @@ import { useLedSelection } from './useLedSelection';
 import { useStripWidth } from './useStripWidth';
 
 /** Shown, disabled, for a display that has never reported its state. */
-const UNKNOWN_LED_STATE: LedState = { mode: 'solid', h: 0, s: 0, v: 0, patternId: null };
+const UNKNOWN_LED_STATE = createSolidLedState({ h: 0, s: 0, v: 0 });
 
 export function ColorPanel({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation('leds');
@@ -26,10 +27,10 @@ export function ColorPanel({ deviceId }: { deviceId: string }): ReactElement {
   const stripWidth = useStripWidth();
   const color = pick(ledState, ['h', 's', 'v']);
   const isSolid = ledState.mode === 'solid';
-  const isOff = isSolid && color.v === 0;
+  const isOff = areLedsOff(ledState);
 
   function selectColor(hsv: Hsv): void {
-    selection.select({ ...hsv, mode: 'solid', patternId: null });
+    selection.select(createSolidLedState(hsv));
   }
 
   return (

@@ -28,7 +28,7 @@ export function useLedSelection(deviceId: string): LedSelection {
       if (!controls.getDeviceState(deviceId)?.timerState) {
         applyChanges(changes);
       } else if (drag.current !== null) {
-        // The question waits for the end of the drag, so that it is asked once.
+        // The prompt is deferred to the end of the drag, so that it opens once.
         drag.current.deferredChanges = changes;
       } else {
         void confirmTimerStop().then(isConfirmed => isConfirmed && applyChanges(changes));

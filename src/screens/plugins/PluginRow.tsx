@@ -74,7 +74,7 @@ export function PluginRow({ deviceId, plugin, isOpen, onOpen }: PluginRowProps):
       leading={
         <View aria-hidden>
           <ScaledScreen width={THUMBNAIL_WIDTH} borderRadius={THUMBNAIL_RADIUS}>
-            <plugin.Face
+            <plugin.Content
               settings={settings}
               pluginData={displayed?.settings ? displayed.pluginData : undefined}
             />

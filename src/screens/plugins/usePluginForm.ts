@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Plugin } from '../../components/plugins/plugin';
 import { type CommandState, getErrorCode, IDLE_COMMAND } from '../../domain/commandResult';
+import { MINUTE_MS } from '../../domain/duration';
 import {
   type PluginSettings,
   type SettingValue,
@@ -36,7 +37,7 @@ export function usePluginForm(deviceId: string, plugin: Plugin): PluginForm {
   const { dependencies, designs, plugins } = useAppRuntime();
   const { clock, localeProvider } = dependencies;
   const confirmTimerStop = useTimerGuard(deviceId);
-  const time = useCurrentTime(60_000);
+  const time = useCurrentTime(MINUTE_MS);
   const savedValues = useStore(
     plugins.configs.store,
     state => state.settings[deviceId]?.[plugin.id],

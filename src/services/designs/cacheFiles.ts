@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { v4 as createUuid } from 'uuid';
 
+import type { CachedImage } from '../../domain/designs/cachedImage';
 import { getFileExtension, type FileContent } from '../../domain/designs/deviceFileName';
 import type { FileStore } from '../../platform/fileStore';
 import { TEMPORARY_FILE_PREFIX } from '../images/sourceFiles';
@@ -35,4 +36,12 @@ export async function moveToCache(
     await fileStore.renameFile(temporaryName, fileName);
   }
   return { fileName, contentHash };
+}
+
+/** False when `image` is undefined, or its file is missing or truncated. */
+export async function isCachedFileIntact(
+  fileStore: FileStore,
+  image: CachedImage | undefined,
+): Promise<boolean> {
+  return image !== undefined && (await fileStore.getSize(image.fileName)) === image.sizeBytes;
 }

@@ -17,8 +17,7 @@ export function persistAsOneRecord<Item>(
   type: RecordType<Item[]>,
 ): ListPersistence<Item> {
   return {
-    readItems: async deviceId =>
-      (await records.readRecords(type, deviceId)).records[0]?.value ?? [],
+    readItems: async deviceId => (await records.readRecords(type, deviceId))[0]?.value ?? [],
     writeItems: (deviceId, items) => records.writeRecord(type, { deviceId }, [...items]),
   };
 }
@@ -31,7 +30,7 @@ export function persistAsRecordPerItem<Item>(
 ): ListPersistence<Item> {
   return {
     readItems: async deviceId =>
-      (await records.readRecords(type, deviceId)).records.map(record => record.value),
+      (await records.readRecords(type, deviceId)).map(record => record.value),
     async writeItems(deviceId, items, previous) {
       const changedItems = difference(items, previous);
       // An invalid value, such as a NaN position, would replace a good record with an unreadable one.

@@ -5,11 +5,7 @@ import { designSchema } from '../../domain/designs/design';
 import { draftSchema } from '../../domain/designs/draft';
 import { pinnedStatusSchema } from '../../domain/designs/quickStatus';
 import { sentFileSchema } from '../../domain/designs/sentFile';
-import type { RecordType } from '../storage/recordType';
-
-function defineRecordType<Value>(name: string, schema: z.ZodType<Value>): RecordType<Value> {
-  return { name, schemaVersion: 1, schema };
-}
+import { defineRecordType } from '../storage/recordType';
 
 // One record per design ID.
 export const designRecordType = defineRecordType('design', designSchema);

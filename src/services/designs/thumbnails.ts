@@ -4,6 +4,7 @@ import type { CachedImage } from '../../domain/designs/cachedImage';
 import type { Design, Scene } from '../../domain/designs/design';
 import type { AppDependencies } from '../../platform/appDependencies';
 import type { Renderer } from '../../rendering/renderer';
+import { runExclusively } from '../runExclusively';
 import { withTemporaryFile } from './cacheFiles';
 import type { FileCollector } from './fileCollector';
 
@@ -38,34 +39,29 @@ export function createThumbnails(
   renderer: Renderer,
   collector: FileCollector,
 ): Thumbnails {
-  const queue = new Mutex();
+  const mutex = new Mutex();
 
   async function hasFile(fileName: string): Promise<boolean> {
     return (await fileStore.getSize(fileName)) !== null;
   }
 
-  async function renderInTurn({ fileName, scene }: Thumbnail, signal: AbortSignal): Promise<void> {
-    await queue.acquire();
-    try {
-      // Lets touches and frames through between two renders.
-      await new Promise<void>(resolve => clock.startTimer(resolve, 0));
-      if (signal.aborted || (await hasFile(fileName))) {
-        return;
-      }
-      await withTemporaryFile(fileStore, async temporaryName => {
-        await fileStore.writeFile(temporaryName, await renderer.renderThumbnail(scene));
-        await fileStore.renameFile(temporaryName, fileName);
-      });
-    } finally {
-      queue.release();
+  async function renderFile({ fileName, scene }: Thumbnail, signal: AbortSignal): Promise<void> {
+    // Yields to the event loop, so that touches and frames are handled between two renders.
+    await new Promise<void>(resolve => clock.startTimer(resolve, 0));
+    if (signal.aborted || (await hasFile(fileName))) {
+      return;
     }
+    await withTemporaryFile(fileStore, async temporaryName => {
+      await fileStore.writeFile(temporaryName, await renderer.renderThumbnail(scene));
+      await fileStore.renameFile(temporaryName, fileName);
+    });
   }
 
   async function ensureFile(thumbnail: Thumbnail, signal: AbortSignal): Promise<boolean> {
     if (await hasFile(thumbnail.fileName)) {
       return true;
     }
-    await renderInTurn(thumbnail, signal);
+    await runExclusively(mutex, () => renderFile(thumbnail, signal));
     return hasFile(thumbnail.fileName);
   }
 

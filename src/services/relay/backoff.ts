@@ -1,4 +1,4 @@
-export const MIN_BACKOFF_MS = 500;
+const MIN_BACKOFF_MS = 500;
 export const MAX_BACKOFF_MS = 15_000;
 
 /** Exponential backoff with full jitter. `randomFraction` is in [0, 1). */

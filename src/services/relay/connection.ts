@@ -5,7 +5,7 @@ import { openSocket, type Socket } from './socketTransport';
 
 /** React Native's WebSocket has no timeouts of its own. */
 export const CONNECT_TIMEOUT_MS = 10_000;
-export const IDLE_TIMEOUT_MS = 45_000;
+const IDLE_TIMEOUT_MS = 45_000;
 
 export interface ConnectionHandlers {
   onOpen(): void;

@@ -6,8 +6,8 @@ import type { ForegroundClock } from '../foregroundClock';
 import { createRestartableTimer } from '../restartableTimer';
 import type { RelayClient } from './relayClient';
 
-export const STATE_TIMEOUT_MS = 60_000;
-export const HELLO_RETRY_MS = 30_000;
+const STATE_TIMEOUT_MS = 60_000;
+const HELLO_RETRY_MS = 30_000;
 
 export interface DeviceSessionHandlers {
   onPresenceChange(presence: Presence): void;

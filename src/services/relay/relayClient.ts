@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { CommandPayload, CommandType, ReplyData } from '../../contracts/commands';
 import type { StateReport } from '../../contracts/deviceState';
 import type { CommandFrame, EventFrame } from '../../contracts/frames';
-import type { CommandResult } from '../../domain/commandResult';
+import { type CommandResult, UNAVAILABLE_FAILURE } from '../../domain/commandResult';
 import type { Clock } from '../../platform/clock';
 import type { ForegroundClock } from '../foregroundClock';
 import { createCommandTracker } from './commandTracker';
@@ -75,7 +75,7 @@ export function createRelayClient(
     onResult: (result: CommandResult) => void,
   ): void {
     if (!connection.isOpen()) {
-      onResult({ status: 'failed', reason: 'unavailable' });
+      onResult(UNAVAILABLE_FAILURE);
       return;
     }
     const commandId = createUuid();
@@ -85,7 +85,7 @@ export function createRelayClient(
         events.emit('deviceEvent', { deviceId, event: 'state', data: result.data as StateReport });
       }
       onResult(result);
-      // No frame at all since the send means that the socket is dead although it has not closed.
+      // No frame at all since the send means that the socket is half-open.
       if (result.status === 'timedOut' && receivedFrameCount === frameCountAtSend) {
         connection.reconnect();
       }

@@ -4,6 +4,7 @@ import mitt, { type Emitter } from 'mitt';
 import { v4 as createUuid } from 'uuid';
 
 import type { KeyValueStore } from '../../platform/keyValueStore';
+import { runExclusively } from '../runExclusively';
 import {
   formatRecordKey,
   parseRecord,
@@ -20,12 +21,6 @@ export interface StoredRecord<Value> extends RecordAddress {
   value: Value;
 }
 
-export interface ReadResult<Value> {
-  records: StoredRecord<Value>[];
-  /** Unreadable records stay in storage, and so must every file that they may reference. */
-  hasUnreadableRecords: boolean;
-}
-
 export type RecordStoreEvents = {
   unreadableRecord: { key: string };
   writeFailed: undefined;
@@ -34,8 +29,11 @@ export type RecordStoreEvents = {
 /** Operations run in call order. Writes resolve to false, and emit `writeFailed`, on failure. */
 export interface RecordStore {
   events: Emitter<RecordStoreEvents>;
-  /** Reads one device's records of `type`, or every device's. Rejects when storage cannot be read. */
-  readRecords<Value>(type: RecordType<Value>, deviceId?: string): Promise<ReadResult<Value>>;
+  /**
+   * Reads one device's records of `type`, or every device's. Rejects when storage cannot be read.
+   * An unreadable record is skipped, stays in storage and emits `unreadableRecord`.
+   */
+  readRecords<Value>(type: RecordType<Value>, deviceId?: string): Promise<StoredRecord<Value>[]>;
   writeRecord<Value>(
     type: RecordType<Value>,
     address: RecordAddress,
@@ -50,18 +48,9 @@ export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
   const mutex = new Mutex();
   const unreadableTexts = new Map<string, string>();
 
-  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
-
   async function runWrite(operation: () => Promise<void>): Promise<boolean> {
     try {
-      await runExclusively(operation);
+      await runExclusively(mutex, operation);
       return true;
     } catch {
       events.emit('writeFailed');
@@ -97,21 +86,19 @@ export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
   async function readRecords<Value>(
     type: RecordType<Value>,
     deviceId?: string,
-  ): Promise<ReadResult<Value>> {
+  ): Promise<StoredRecord<Value>[]> {
     const keys = await findKeys({ typeName: type.name, deviceId });
-    const result: ReadResult<Value> = { records: [], hasUnreadableRecords: false };
+    const records: StoredRecord<Value>[] = [];
     for (const batchKeys of chunk(keys, READ_BATCH_SIZE)) {
       const texts = await keyValueStore.getMany(batchKeys);
       for (const key of batchKeys) {
         const record = parseStoredText(type, key, texts[key] ?? '');
-        if (record === null) {
-          result.hasUnreadableRecords = true;
-        } else {
-          result.records.push(record);
+        if (record !== null) {
+          records.push(record);
         }
       }
     }
-    return result;
+    return records;
   }
 
   /** An unreadable record at `key` moves to a new key of the same type in the same transaction. */
@@ -134,7 +121,7 @@ export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
 
   return {
     events,
-    readRecords: (type, deviceId) => runExclusively(() => readRecords(type, deviceId)),
+    readRecords: (type, deviceId) => runExclusively(mutex, () => readRecords(type, deviceId)),
     writeRecord: (type, address, value) =>
       runWrite(() => writeText(formatRecordKey(type.name, address), serializeRecord(type, value))),
     removeRecord: (type, address) =>

@@ -23,6 +23,14 @@ const KEY_SEPARATOR = '/';
 
 const envelopeSchema = z.object({ schemaVersion: z.int(), data: z.unknown() });
 
+export function defineRecordType<Value>(
+  name: string,
+  schema: z.ZodType<Value>,
+  schemaVersion: number = 1,
+): RecordType<Value> {
+  return { name, schemaVersion, schema };
+}
+
 /** Returns `<deviceId>/<typeName>` or `<deviceId>/<typeName>/<recordId>`. */
 export function formatRecordKey(typeName: string, { deviceId, recordId }: RecordAddress): string {
   return [deviceId, typeName, ...(recordId === undefined ? [] : [recordId])].join(KEY_SEPARATOR);

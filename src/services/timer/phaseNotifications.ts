@@ -4,7 +4,7 @@ import { listPhases, type RunningRun } from '../../domain/timer/timerRun';
 import type { ScheduledNotification } from '../../platform/notifier';
 
 /** Android holds 50 pending notifications and iOS 64. */
-export const MAX_NOTIFICATION_COUNT = 48;
+const MAX_NOTIFICATION_COUNT = 48;
 
 export interface AlertedRun {
   deviceId: string;

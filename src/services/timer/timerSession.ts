@@ -51,7 +51,7 @@ export function createTimerSession(options: TimerSessionOptions): TimerSession {
   const { deviceId, appStateMonitor, clock, sendCommand } = options;
   let state = options.initialState;
   let isDisposed = false;
-  /** True while the display may have ended the run without the phone having heard of it. */
+  /** True while the display may have ended the run without the phone having received that state. */
   let needsResync = true;
   /** Identifies the `getInfo` whose reply may renew the schedule. */
   let resyncToken: symbol | null = null;

@@ -1,12 +1,11 @@
 import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CommandType } from '../../contracts/commands';
+import { type CommandType, READ_ONLY_COMMAND_TYPES } from '../../contracts/commands';
 import { deriveAvailability, type Availability, type Presence } from '../../domain/availability';
+import { UNAVAILABLE_FAILURE } from '../../domain/commandResult';
 import type { SendCommand } from '../../services/relay/relayClient';
 import type { AppServices } from './appServices';
-
-const READ_ONLY_COMMAND_TYPES: readonly CommandType[] = ['hello', 'getInfo', 'listFiles'];
 
 export interface AvailabilityState {
   hasNetwork: boolean;
@@ -84,9 +83,8 @@ export function createAvailabilityStore(services: AppServices): AvailabilityStor
       if (canSendCommand(deviceId, type)) {
         return relay.sendCommand(deviceId, type, payload, onResult);
       }
-      const failure = { status: 'failed', reason: 'unavailable' } as const;
-      onResult?.(failure);
-      return failure;
+      onResult?.(UNAVAILABLE_FAILURE);
+      return UNAVAILABLE_FAILURE;
     },
   };
 }

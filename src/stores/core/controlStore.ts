@@ -2,8 +2,13 @@ import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LedState } from '../../contracts/deviceState';
-import { isCommandFailure, type CommandResult } from '../../domain/commandResult';
+import {
+  type CommandResult,
+  isCommandFailure,
+  UNAVAILABLE_FAILURE,
+} from '../../domain/commandResult';
 import type { DeviceSnapshot } from '../../domain/device';
+import { areLedsOff } from '../../domain/ledState';
 import {
   createDeviceControls,
   type ControlKey,
@@ -106,7 +111,7 @@ export function createControlStore(
     async restoreLedState(deviceId, ledState) {
       const control = controlsByDevice.get(deviceId)?.led;
       return control === undefined
-        ? { status: 'failed', reason: 'unavailable' }
+        ? UNAVAILABLE_FAILURE
         : control.sendValue({ ledState, preserveActiveMode: true });
     },
     getRequestedLedState(deviceId) {
@@ -114,8 +119,8 @@ export function createControlStore(
       const ledState = getDeviceState(deviceId)?.ledState ?? null;
       const hasFailedRestore = led?.value.preserveActiveMode && isCommandFailure(led.command);
       // LEDs that are on again were set from the desktop after the failure, and that choice is newer.
-      const areLedsOff = ledState?.mode === 'solid' && ledState.v === 0;
-      return hasFailedRestore && areLedsOff ? led.value.ledState : ledState;
+      const isStillOff = ledState !== null && areLedsOff(ledState);
+      return hasFailedRestore && isStillOff ? led.value.ledState : ledState;
     },
     beginDrag(deviceId, key) {
       const controls = controlsByDevice.get(deviceId);

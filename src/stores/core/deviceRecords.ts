@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
-import { pairedDeviceSchema, type PairedDevice } from '../../domain/device';
-import type { RecordType } from '../../services/storage/recordType';
+import { pairedDeviceSchema } from '../../domain/device';
+import { defineRecordType } from '../../services/storage/recordType';
 
-export const deviceRecordType: RecordType<PairedDevice> = {
-  name: 'device',
-  schemaVersion: 1,
-  schema: pairedDeviceSchema,
-};
+export const deviceRecordType = defineRecordType('device', pairedDeviceSchema);
 
-export const preferencesRecordType: RecordType<{ lastUsedDeviceId: string | null }> = {
-  name: 'preferences',
-  schemaVersion: 1,
-  schema: z.object({ lastUsedDeviceId: z.string().nullable() }),
-};
+export const preferencesRecordType = defineRecordType(
+  'preferences',
+  z.object({ lastUsedDeviceId: z.string().nullable() }),
+);

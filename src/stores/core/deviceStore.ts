@@ -24,6 +24,9 @@ export interface DeviceStoreState {
 export interface DeviceStore {
   store: StoreApi<DeviceStoreState>;
   load(): Promise<void>;
+  isPaired(deviceId: string): boolean;
+  getDevice(deviceId: string): PairedDevice | undefined;
+  listDevices(): PairedDevice[];
   getSnapshot(deviceId: string): DeviceSnapshot | null;
   addDevice(deviceId: string, nickname: string, report: StateReport): Promise<boolean>;
   renameDevice(deviceId: string, nickname: string): Promise<boolean>;
@@ -44,12 +47,16 @@ export function createDeviceStore({ dependencies, events, records }: AppServices
   const store = createStore<DeviceStoreState>(() => ({ devices: {}, lastUsedDeviceId: null }));
   const lastWriteTimes = new Map<string, number>();
 
+  function getDevice(deviceId: string): PairedDevice | undefined {
+    return store.getState().devices[deviceId];
+  }
+
   function setDevice(device: PairedDevice): void {
     store.setState(state => ({ devices: { ...state.devices, [device.id]: device } }));
   }
 
   function updateDevice(deviceId: string, changes: Partial<PairedDevice>): void {
-    const device = store.getState().devices[deviceId];
+    const device = getDevice(deviceId);
     if (device !== undefined) {
       setDevice({ ...device, ...changes });
     }
@@ -81,12 +88,15 @@ export function createDeviceStore({ dependencies, events, records }: AppServices
         records.readRecords(preferencesRecordType),
       ]);
       store.setState({
-        devices: Object.fromEntries(devices.records.map(({ value }) => [value.id, value])),
-        lastUsedDeviceId: preferences.records[0]?.value.lastUsedDeviceId ?? null,
+        devices: Object.fromEntries(devices.map(({ value }) => [value.id, value])),
+        lastUsedDeviceId: preferences[0]?.value.lastUsedDeviceId ?? null,
       });
-      devices.records.forEach(({ value }) => events.emit('deviceAdded', { deviceId: value.id }));
+      devices.forEach(({ value }) => events.emit('deviceAdded', { deviceId: value.id }));
     },
-    getSnapshot: deviceId => store.getState().devices[deviceId]?.snapshot ?? null,
+    isPaired: deviceId => deviceId in store.getState().devices,
+    getDevice,
+    listDevices: () => Object.values(store.getState().devices),
+    getSnapshot: deviceId => getDevice(deviceId)?.snapshot ?? null,
     async addDevice(deviceId, nickname, report) {
       const addedAt = new Date(clock.getTime()).toISOString();
       const device = mergeReport(
@@ -101,7 +111,7 @@ export function createDeviceStore({ dependencies, events, records }: AppServices
       return isStored;
     },
     async renameDevice(deviceId, nickname) {
-      const device = store.getState().devices[deviceId];
+      const device = getDevice(deviceId);
       if (device === undefined) {
         return false;
       }
@@ -131,7 +141,7 @@ export function createDeviceStore({ dependencies, events, records }: AppServices
       }
     },
     applyStateReport(deviceId, report) {
-      const previous = store.getState().devices[deviceId];
+      const previous = getDevice(deviceId);
       if (previous === undefined) {
         return;
       }

@@ -2,7 +2,12 @@ import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SendRequest, SendResult, SendState } from '../../domain/designs/sendState';
+import {
+  CANCELLED_SEND,
+  type SendRequest,
+  type SendResult,
+  type SendState,
+} from '../../domain/designs/sendState';
 import type { Content } from '../../services/designs/templateContent';
 import type { AppCore } from '../core/appCore';
 import type { SendJob } from './sendJob';
@@ -49,7 +54,7 @@ export function createDesignSender(
     cancelSend(deviceId);
     const content = resolveContent(request);
     if (content === null) {
-      return { status: 'cancelled' };
+      return CANCELLED_SEND;
     }
     const controller = new AbortController();
     const { signal } = controller;
@@ -71,7 +76,7 @@ export function createDesignSender(
       new Promise<null>(resolve => signal.addEventListener('abort', () => resolve(null))),
     ]);
     if (result === null || signal.aborted) {
-      return { status: 'cancelled' };
+      return CANCELLED_SEND;
     }
     if (result.status === 'failed') {
       setSendState(deviceId, { ...subject, ...result });
@@ -90,7 +95,7 @@ export function createDesignSender(
     async retrySend(deviceId, changes) {
       const request = attempts.get(deviceId)?.request;
       return request === undefined
-        ? { status: 'cancelled' }
+        ? CANCELLED_SEND
         : sendContent(deviceId, { ...request, ...changes });
     },
     cancelSend,

@@ -28,12 +28,10 @@ export function createFileReferences(
   leases: ReadonlySet<ReadonlySet<string>>,
 ): FileReferences {
   const referencingLists = [designs, drafts, outputs, downloads];
-  const listDeviceIds = (): string[] => Object.keys(devices.store.getState().devices);
+  const listDeviceIds = (): string[] => devices.listDevices().map(({ id }) => id);
 
   function hasUnknownReferences(): boolean {
-    const hasUnloadedList = referencingLists.some(({ store }) =>
-      listDeviceIds().some(deviceId => !(deviceId in store.getState().lists)),
-    );
+    const hasUnloadedList = referencingLists.some(lists => !listDeviceIds().every(lists.isLoaded));
     const hasUnreadableRecord = storageHealth
       .getState()
       .unreadableKeys.some(key => IMAGE_OWNING_TYPE_NAMES.includes(parseRecordKey(key).typeName));

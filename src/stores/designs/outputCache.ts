@@ -1,7 +1,11 @@
 import { noop } from 'es-toolkit/function';
 
 import { limitCache, type CacheLimits, type Output } from '../../domain/designs/cachedImage';
-import { moveToCache, withTemporaryFile } from '../../services/designs/cacheFiles';
+import {
+  isCachedFileIntact,
+  moveToCache,
+  withTemporaryFile,
+} from '../../services/designs/cacheFiles';
 import type { Content } from '../../services/designs/templateContent';
 import type { Renderer, RenderOptions } from '../../rendering/renderer';
 import type { AppCore } from '../core/appCore';
@@ -30,8 +34,7 @@ export function createOutputCache(
 
   async function findOutput(revision: string): Promise<Output | undefined> {
     const output = outputs.getAllItems().find(candidate => candidate.revision === revision);
-    const isIntact = output && (await fileStore.getSize(output.fileName)) === output.sizeBytes;
-    return isIntact ? output : undefined;
+    return (await isCachedFileIntact(fileStore, output)) ? output : undefined;
   }
 
   function renderOutput(

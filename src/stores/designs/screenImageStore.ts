@@ -7,6 +7,7 @@ import {
   type Download,
 } from '../../domain/designs/cachedImage';
 import { isNameOfContent } from '../../domain/designs/deviceFileName';
+import { isCachedFileIntact } from '../../services/designs/cacheFiles';
 import {
   downloadScreenImage,
   hashFirstChunk,
@@ -14,6 +15,7 @@ import {
 } from '../../services/designs/downloadScreenImage';
 import type { FileCollector } from '../../services/designs/fileCollector';
 import type { AppCore } from '../core/appCore';
+import { subscribeToStores } from '../subscribeToStores';
 import type { DesignLists } from './designLists';
 
 const DOWNLOAD_LIMITS: CacheLimits = { maxCount: 20, maxSizeBytes: 16 * 1024 * 1024 };
@@ -40,7 +42,7 @@ export function createScreenImageStore(
   { outputs, downloads }: DesignLists,
   collector: FileCollector,
 ): ScreenImageStore {
-  // One device's refreshes run in turn, and previews that ask at the same time share one.
+  // One device's refreshes run sequentially, and concurrent requests share one refresh.
   const latestRefreshes = new Map<string, Refresh>();
 
   async function loadImages(deviceId: string): Promise<void> {
@@ -59,17 +61,14 @@ export function createScreenImageStore(
       );
   }
 
-  const findDownload = (deviceId: string, name: string): Download | undefined =>
-    downloads.getItems(deviceId).find(download => download.deviceFileName === name);
-
-  async function isIntact(image: CachedImage | undefined): Promise<boolean> {
-    return image !== undefined && (await fileStore.getSize(image.fileName)) === image.sizeBytes;
+  function findDownload(deviceId: string, name: string): Download | undefined {
+    return downloads.getItems(deviceId).find(download => download.deviceFileName === name);
   }
 
   async function downloadIfChanged(deviceId: string, deviceFileName: string): Promise<void> {
     await loadImages(deviceId);
     const output = findOutput(deviceId, deviceFileName);
-    if (await isIntact(output)) {
+    if (await isCachedFileIntact(fileStore, output)) {
       return;
     }
     await outputs.updateItems(deviceId, items => items.filter(item => item !== output));
@@ -83,7 +82,7 @@ export function createScreenImageStore(
     const isCurrent =
       cached?.sizeBytes === firstChunk.sizeBytes &&
       cached.firstChunkHash === hashFirstChunk(firstChunk);
-    if (isCurrent && (await isIntact(cached))) {
+    if (isCurrent && (await isCachedFileIntact(fileStore, cached))) {
       return;
     }
     await collector.protectFiles(async () => {
@@ -99,16 +98,10 @@ export function createScreenImageStore(
 
   return {
     loadImages,
-    subscribe(listener) {
-      const unsubscribers = [outputs, downloads, deviceFiles].map(({ store }) =>
-        store.subscribe(listener),
-      );
-      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-    },
+    subscribe: listener =>
+      subscribeToStores([outputs.store, downloads.store, deviceFiles.store], listener),
     findImage(deviceId, name) {
-      const isLoaded = [outputs, downloads].every(
-        ({ store }) => deviceId in store.getState().lists,
-      );
+      const isLoaded = outputs.isLoaded(deviceId) && downloads.isLoaded(deviceId);
       const image = findOutput(deviceId, name) ?? findDownload(deviceId, name);
       return image ?? (isLoaded ? null : undefined);
     },

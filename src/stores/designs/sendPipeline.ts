@@ -2,6 +2,7 @@ import { isCommandFailure } from '../../domain/commandResult';
 import type { Output } from '../../domain/designs/cachedImage';
 import { formatDeviceFileName } from '../../domain/designs/deviceFileName';
 import {
+  CANCELLED_SEND,
   getSendErrorCode,
   type SendFailure,
   type SendResult,
@@ -17,8 +18,6 @@ import type { SentFileStore } from './sentFileStore';
 
 /** The part of the progress bar that rendering fills, unless the output is cached. */
 const RENDER_SHARE = 0.4;
-
-const CANCELLED: SendResult = { status: 'cancelled' };
 
 export interface SendPipelineParts {
   collector: FileCollector;
@@ -54,7 +53,7 @@ export function createSendPipeline(parts: SendPipelineParts): SendPipeline {
   async function showOutput(job: SendJob, output: Output, file: SentFile): Promise<SendResult> {
     const { deviceId, signal } = job;
     if (signal.aborted) {
-      return CANCELLED;
+      return CANCELLED_SEND;
     }
     job.reportProgress('showing');
     const shown = await delivery.showFile(job, file.deviceFileName);
@@ -100,7 +99,7 @@ export function createSendPipeline(parts: SendPipelineParts): SendPipeline {
       }
     }
     if (signal.aborted) {
-      return CANCELLED;
+      return CANCELLED_SEND;
     }
 
     const reportUpload = (fraction: number): void =>
@@ -115,7 +114,7 @@ export function createSendPipeline(parts: SendPipelineParts): SendPipeline {
       return await collector.protectFiles(() => runJob(job));
     } catch (error) {
       const type = error instanceof SourceImageError ? 'sourceImage' : 'phoneStorage';
-      return job.signal.aborted ? CANCELLED : createFailedResult({ type });
+      return job.signal.aborted ? CANCELLED_SEND : createFailedResult({ type });
     } finally {
       collector.requestCollection();
     }

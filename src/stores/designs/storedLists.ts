@@ -3,6 +3,7 @@ import { Mutex } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ListPersistence } from '../../services/designs/listPersistence';
+import { runExclusively } from '../../services/runExclusively';
 import type { AppCore } from '../core/appCore';
 
 export interface StoredListsState<Item> {
@@ -15,6 +16,7 @@ export interface StoredLists<Item> {
   store: StoreApi<StoredListsState<Item>>;
   /** Resolves to false when storage cannot be read; the next call tries again. */
   loadItems(deviceId: string): Promise<boolean>;
+  isLoaded(deviceId: string): boolean;
   getItems(deviceId: string): readonly Item[];
   /** The items of every loaded list. */
   getAllItems(): Item[];
@@ -32,28 +34,22 @@ export function createStoredLists<Item>(
   const store = createStore<StoredListsState<Item>>(() => ({ lists: {} }));
   const mutex = new Mutex();
 
-  const isPaired = (deviceId: string): boolean => deviceId in devices.store.getState().devices;
   const isLoaded = (deviceId: string): boolean => deviceId in store.getState().lists;
   const getItems = (deviceId: string): readonly Item[] => store.getState().lists[deviceId] ?? [];
 
   function setItems(deviceId: string, items: readonly Item[]): void {
-    if (isPaired(deviceId)) {
+    if (devices.isPaired(deviceId)) {
       store.setState(state => ({ lists: { ...state.lists, [deviceId]: items } }));
     }
   }
 
-  async function runWhenLoaded(deviceId: string, action: () => Promise<boolean>): Promise<boolean> {
-    await mutex.acquire();
-    try {
+  function runWhenLoaded(deviceId: string, action: () => Promise<boolean>): Promise<boolean> {
+    return runExclusively(mutex, async () => {
       if (!isLoaded(deviceId)) {
         setItems(deviceId, await persistence.readItems(deviceId));
       }
-      return isPaired(deviceId) && (await action());
-    } catch {
-      return false;
-    } finally {
-      mutex.release();
-    }
+      return devices.isPaired(deviceId) && action();
+    }).catch(() => false);
   }
 
   events.on('deviceRemoved', ({ deviceId }) => {
@@ -63,13 +59,17 @@ export function createStoredLists<Item>(
   return {
     store,
     loadItems: async deviceId => isLoaded(deviceId) || runWhenLoaded(deviceId, async () => true),
+    isLoaded,
     getItems,
     getAllItems: () => Object.values(store.getState().lists).flat(),
     updateItems: (deviceId, update) =>
       runWhenLoaded(deviceId, async () => {
         const previous = getItems(deviceId);
         const items = update(previous);
-        if (items.length === previous.length && items.every((item, i) => item === previous[i])) {
+        if (
+          items.length === previous.length &&
+          items.every((item, index) => item === previous[index])
+        ) {
           return true;
         }
         const isStored = await persistence.writeItems(deviceId, items, previous);

@@ -80,7 +80,7 @@ export function createFirmwareStore(core: AppCore): FirmwareStore {
   return {
     store,
     async load() {
-      for (const { id, snapshot } of Object.values(devices.store.getState().devices)) {
+      for (const { id, snapshot } of devices.listDevices()) {
         if (snapshot !== null) {
           dispatchInput(id, { type: 'onlineState', state: snapshot });
         }

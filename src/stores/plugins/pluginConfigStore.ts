@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PluginSettings } from '../../domain/plugins/settings';
-import type { RecordType } from '../../services/storage/recordType';
+import { defineRecordType } from '../../services/storage/recordType';
 import type { AppCore } from '../core/appCore';
 
 const WRITE_DEBOUNCE_MS = 300;
@@ -18,11 +18,7 @@ const pluginConfigSchema = z.object({
 
 type PluginConfig = z.infer<typeof pluginConfigSchema>;
 
-export const pluginConfigRecordType: RecordType<PluginConfig> = {
-  name: 'pluginConfig',
-  schemaVersion: 1,
-  schema: pluginConfigSchema,
-};
+export const pluginConfigRecordType = defineRecordType('pluginConfig', pluginConfigSchema);
 
 export interface PluginConfigState {
   /** By device ID, then by plugin ID. */
@@ -87,8 +83,8 @@ export function createPluginConfigStore(core: AppCore): PluginConfigStore {
     store,
     flush,
     async load() {
-      const result = await records.readRecords(pluginConfigRecordType);
-      result.records.forEach(({ value }) => setConfig(value));
+      const configs = await records.readRecords(pluginConfigRecordType);
+      configs.forEach(({ value }) => setConfig(value));
     },
     saveSettings(deviceId, plugin, settings) {
       const config = { deviceId, plugin, settings };

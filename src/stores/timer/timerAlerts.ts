@@ -54,7 +54,7 @@ export function createTimerAlerts(
   let alertedRuns: AlertedRun[] = [];
 
   function listAlertedRuns(): AlertedRun[] {
-    const devices = Object.values(core.devices.store.getState().devices);
+    const devices = core.devices.listDevices();
     return devices.flatMap(({ id: deviceId, nickname }) => {
       const timer = selectTimer(timerStore.getState(), deviceId);
       const run = getCurrentRun(timer, clock.getTime());

@@ -14,14 +14,14 @@ interface GuardedTimers {
 }
 
 export function createTimerGuard({ isRunning, stopTimer }: GuardedTimers): TimerGuard {
-  /** A drag asks many times a second, and every caller shares the first question. */
-  const openQuestions = new Map<string, Promise<boolean>>();
+  /** A drag calls the guard many times a second, so concurrent callers share one prompt. */
+  const pendingPrompts = new Map<string, Promise<boolean>>();
 
-  async function askAndStop(deviceId: string, prompts: GuardPrompts): Promise<boolean> {
+  async function confirmAndStop(deviceId: string, prompts: GuardPrompts): Promise<boolean> {
     if (!(await prompts.confirmStop())) {
       return false;
     }
-    // The result is null when the run ended while the question was open.
+    // The result is null when the run ended while the prompt was open.
     const result = await stopTimer(deviceId);
     const hasStopped = result === null || result.status === 'acked';
     if (!hasStopped) {
@@ -31,10 +31,12 @@ export function createTimerGuard({ isRunning, stopTimer }: GuardedTimers): Timer
   }
 
   return async (deviceId, prompts) => {
-    if (isRunning(deviceId) && !openQuestions.has(deviceId)) {
-      const answer = askAndStop(deviceId, prompts).finally(() => openQuestions.delete(deviceId));
-      openQuestions.set(deviceId, answer);
+    if (isRunning(deviceId) && !pendingPrompts.has(deviceId)) {
+      const answer = confirmAndStop(deviceId, prompts).finally(() =>
+        pendingPrompts.delete(deviceId),
+      );
+      pendingPrompts.set(deviceId, answer);
     }
-    return openQuestions.get(deviceId) ?? true;
+    return pendingPrompts.get(deviceId) ?? true;
   };
 }

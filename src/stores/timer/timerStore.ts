@@ -42,7 +42,7 @@ export function createTimerStore(core: AppCore): TimerStore {
 
   function setTimer(deviceId: string, changes: Partial<DeviceTimer>): void {
     const timer = { ...getTimer(deviceId), ...changes };
-    if (deviceId in devices.store.getState().devices) {
+    if (devices.isPaired(deviceId)) {
       store.setState(state => ({ timers: { ...state.timers, [deviceId]: timer } }));
     }
   }
@@ -66,7 +66,7 @@ export function createTimerStore(core: AppCore): TimerStore {
 
   /** Until the first state arrives, the stored snapshot tells whether a foreign run is shown. */
   function restoreForeignRun(deviceId: string): void {
-    const { snapshot, lastSeen } = devices.store.getState().devices[deviceId] ?? {};
+    const { snapshot, lastSeen } = devices.getDevice(deviceId) ?? {};
     if (snapshot && lastSeen && getCurrentRun(getTimer(deviceId), clock.getTime()) === null) {
       const state = applyReport(getTimer(deviceId), snapshot.timerState, Date.parse(lastSeen));
       setTimer(deviceId, { foreignRun: state.foreignRun });
@@ -125,9 +125,9 @@ export function createTimerStore(core: AppCore): TimerStore {
         records.readRecords(timerConfigRecordType),
         records.readRecords(timerRunRecordType),
       ]);
-      configs.records.forEach(({ deviceId, value }) => setTimer(deviceId, { config: value }));
-      runs.records.forEach(({ deviceId, value }) => setTimer(deviceId, value));
-      Object.keys(devices.store.getState().devices).forEach(startSession);
+      configs.forEach(({ deviceId, value }) => setTimer(deviceId, { config: value }));
+      runs.forEach(({ deviceId, value }) => setTimer(deviceId, value));
+      devices.listDevices().forEach(({ id }) => startSession(id));
       events.on('deviceAdded', ({ deviceId }) => startSession(deviceId));
       alerts.start();
     },

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { renderComponent } from '../../../../test/support/renderComponent';
-import { ScrollingText } from '../faces/ScrollingText';
+import { ScrollingText } from '../content/ScrollingText';
 
 const START_OFFSET = 16;
 

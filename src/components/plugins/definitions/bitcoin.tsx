@@ -3,20 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { currencyRule } from '../../../domain/plugins/settingRules';
-import { faceColors } from '../../../theme/faceColors';
-import { PriceFace } from '../faces/PriceFace';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { PriceContent } from '../content/PriceContent';
+import type { PluginContentProps, Plugin } from '../plugin';
 
 type BitcoinSettings = { currency: string };
 
-function BitcoinFace({ settings, pluginData }: FaceProps<BitcoinSettings>): ReactElement {
+function BitcoinContent({
+  settings,
+  pluginData,
+}: PluginContentProps<BitcoinSettings>): ReactElement {
   const { t } = useTranslation('plugins');
   return (
-    <PriceFace
+    <PriceContent
       background="ember"
       icon={Bitcoin}
-      iconColor={faceColors.orange}
-      title={t('bitcoin.faceTitle')}
+      iconColor={pluginColors.orange}
+      title={t('bitcoin.contentTitle')}
       placeholderTitle={settings.currency.trim() || undefined}
       pluginData={pluginData}
     />
@@ -40,5 +43,5 @@ export const bitcoinPlugin: Plugin<BitcoinSettings> = {
     },
   },
   getSummary: ({ currency }) => [currency],
-  Face: BitcoinFace,
+  Content: BitcoinContent,
 };

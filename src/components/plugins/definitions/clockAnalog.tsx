@@ -1,20 +1,23 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 
+import { SECOND_MS } from '../../../domain/duration';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { ClockDial } from '../faces/ClockDial';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceText } from '../faces/FaceText';
-import type { FaceProps, Plugin } from '../plugin';
+import { ClockDial } from '../content/ClockDial';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import type { PluginContentProps, Plugin } from '../plugin';
 import { type ClockSettings, timeFormatField } from '../sharedFields';
 
-function AnalogClockFace({ settings: { format24 } }: FaceProps<ClockSettings>): ReactElement {
-  const time = useCurrentTime(1000);
+function AnalogClockContent({
+  settings: { format24 },
+}: PluginContentProps<ClockSettings>): ReactElement {
+  const time = useCurrentTime(SECOND_MS);
   return (
-    <FaceFrame background="graphite">
+    <ContentFrame background="graphite">
       <ClockDial time={time} />
-      <FaceText size={24}>{moment(time).format(format24 ? 'HH:mm' : 'h:mm A')}</FaceText>
-    </FaceFrame>
+      <ContentText size={24}>{moment(time).format(format24 ? 'HH:mm' : 'h:mm A')}</ContentText>
+    </ContentFrame>
   );
 }
 
@@ -26,5 +29,5 @@ export const clockAnalogPlugin: Plugin<ClockSettings> = {
     t('clockAnalog.summary'),
     t(format24 ? 'timeFormat.24' : 'timeFormat.12'),
   ],
-  Face: AnalogClockFace,
+  Content: AnalogClockContent,
 };

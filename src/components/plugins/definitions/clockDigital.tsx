@@ -1,23 +1,27 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 
+import { MINUTE_MS } from '../../../domain/duration';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceFigure, FaceText } from '../faces/FaceText';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import { ContentValue } from '../content/ContentValue';
+import type { PluginContentProps, Plugin } from '../plugin';
 import { type ClockSettings, timeFormatField } from '../sharedFields';
 
-function DigitalClockFace({ settings: { format24 } }: FaceProps<ClockSettings>): ReactElement {
-  const now = moment(useCurrentTime(60_000));
+function DigitalClockContent({
+  settings: { format24 },
+}: PluginContentProps<ClockSettings>): ReactElement {
+  const now = moment(useCurrentTime(MINUTE_MS));
   return (
-    <FaceFrame background="graphite">
-      <FaceText size={26} weight="semiBold" color={faceColors.blue}>
+    <ContentFrame background="graphite">
+      <ContentText size={26} weight="semiBold" color={pluginColors.blue}>
         {now.format('dddd')}
-      </FaceText>
-      <FaceFigure maxSize={88}>{now.format(format24 ? 'HH:mm' : 'h:mm')}</FaceFigure>
-      <FaceText>{now.format(format24 ? 'D MMMM' : 'A · D MMMM')}</FaceText>
-    </FaceFrame>
+      </ContentText>
+      <ContentValue maxSize={88}>{now.format(format24 ? 'HH:mm' : 'h:mm')}</ContentValue>
+      <ContentText>{now.format(format24 ? 'D MMMM' : 'A · D MMMM')}</ContentText>
+    </ContentFrame>
   );
 }
 
@@ -26,5 +30,5 @@ export const clockDigitalPlugin: Plugin<ClockSettings> = {
   group: 'time',
   fields: { format24: timeFormatField },
   getSummary: ({ format24 }, { t }) => [t(format24 ? 'timeFormat.24' : 'timeFormat.12')],
-  Face: DigitalClockFace,
+  Content: DigitalClockContent,
 };

@@ -2,39 +2,41 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SECOND_MS } from '../../../domain/duration';
 import { formatDate } from '../../../domain/plugins/calendarDate';
 import { getDefaultTarget, getRemainingTime } from '../../../domain/plugins/countdown';
 import { futureInstantRule } from '../../../domain/plugins/settingRules';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceFigure, FaceText } from '../faces/FaceText';
-import { IconFace } from '../faces/IconFace';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import { ContentValue } from '../content/ContentValue';
+import { IconContent } from '../content/IconContent';
+import type { PluginContentProps, Plugin } from '../plugin';
 import { createLabelField } from '../sharedFields';
 
 type CountdownSettings = { label: string; target: string };
 
-function CountdownFace({
+function CountdownContent({
   settings: { label, target },
-}: FaceProps<CountdownSettings>): ReactElement {
+}: PluginContentProps<CountdownSettings>): ReactElement {
   const { t } = useTranslation('plugins');
-  const remaining = getRemainingTime(target, useCurrentTime(1000));
+  const remaining = getRemainingTime(target, useCurrentTime(SECOND_MS));
   if (remaining === null) {
     const title = t('countdown.ended');
-    return <IconFace background="violet" icon={Flag} title={title} caption={label} />;
+    return <IconContent background="violet" icon={Flag} title={title} caption={label} />;
   }
 
   return (
-    <FaceFrame background="violet">
-      <FaceText size={24} weight="semiBold" color={faceColors.text} lineCount={2}>
+    <ContentFrame background="violet">
+      <ContentText size={24} weight="semiBold" color={pluginColors.text} lineCount={2}>
         {label || t('countdown.name')}
-      </FaceText>
-      <FaceFigure maxSize={104}>
+      </ContentText>
+      <ContentValue maxSize={104}>
         {t(`countdown.${remaining.unit}`, { value: remaining.value })}
-      </FaceFigure>
-      <FaceText size={28}>{remaining.clockText}</FaceText>
-    </FaceFrame>
+      </ContentValue>
+      <ContentText size={28}>{remaining.clockText}</ContentText>
+    </ContentFrame>
   );
 }
 
@@ -54,5 +56,5 @@ export const countdownPlugin: Plugin<CountdownSettings> = {
     label,
     getRemainingTime(target, time) ? formatDate(Date.parse(target)) : t('countdown.ended'),
   ],
-  Face: CountdownFace,
+  Content: CountdownContent,
 };

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../../domain/duration';
 import {
   countDaysSince,
   formatDate,
-  toCalendarDate,
-  toLocalNoon,
+  formatCalendarDate,
+  getLocalNoon,
 } from '../../../domain/plugins/calendarDate';
 import { formatInteger } from '../../../domain/plugins/numberFormat';
 import { pastDateRule } from '../../../domain/plugins/settingRules';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceFigure, FaceText } from '../faces/FaceText';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import { ContentValue } from '../content/ContentValue';
+import type { PluginContentProps, Plugin } from '../plugin';
 import { createLabelField } from '../sharedFields';
 
 type DaysSinceSettings = { label: string; start: string };
@@ -25,21 +27,21 @@ function getCounter(
 ): { count: number; subject: string } {
   return {
     count: Math.max(0, countDaysSince(start, time)),
-    subject: label || formatDate(toLocalNoon(start)),
+    subject: label || formatDate(getLocalNoon(start)),
   };
 }
 
-function DaysSinceFace({ settings }: FaceProps<DaysSinceSettings>): ReactElement {
+function DaysSinceContent({ settings }: PluginContentProps<DaysSinceSettings>): ReactElement {
   const { t } = useTranslation('plugins');
-  const { count, subject } = getCounter(settings, useCurrentTime(60_000));
+  const { count, subject } = getCounter(settings, useCurrentTime(MINUTE_MS));
   return (
-    <FaceFrame background="green">
-      <FaceFigure maxSize={112}>{formatInteger(count)}</FaceFigure>
-      <FaceText>{t('daysSince.caption', { count })}</FaceText>
-      <FaceText size={26} weight="semiBold" color={faceColors.text} lineCount={2}>
+    <ContentFrame background="green">
+      <ContentValue maxSize={112}>{formatInteger(count)}</ContentValue>
+      <ContentText>{t('daysSince.caption', { count })}</ContentText>
+      <ContentText size={26} weight="semiBold" color={pluginColors.text} lineCount={2}>
         {subject}
-      </FaceText>
-    </FaceFrame>
+      </ContentText>
+    </ContentFrame>
   );
 }
 
@@ -52,12 +54,12 @@ export const daysSincePlugin: Plugin<DaysSinceSettings> = {
       labelKey: 'daysSince.start',
       control: { type: 'date' },
       rule: pastDateRule,
-      getDefault: ({ time }) => toCalendarDate(time),
+      getDefault: ({ time }) => formatCalendarDate(time),
     },
   },
   getSummary(settings, { t, time }) {
     const { count, subject } = getCounter(settings, time);
     return [subject, t('daysSince.dayCount', { count, formattedCount: formatInteger(count) })];
   },
-  Face: DaysSinceFace,
+  Content: DaysSinceContent,
 };

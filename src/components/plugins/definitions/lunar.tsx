@@ -2,12 +2,13 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../../domain/duration';
 import { getLunarPhase, type LunarPhase } from '../../../domain/plugins/lunarPhase';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceText } from '../faces/FaceText';
-import { MoonDisc } from '../faces/MoonDisc';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import { MoonDisc } from '../content/MoonDisc';
 import type { Plugin } from '../plugin';
 
 function describePhase(phase: LunarPhase, t: TFunction<'plugins'>): [string, string] {
@@ -17,18 +18,18 @@ function describePhase(phase: LunarPhase, t: TFunction<'plugins'>): [string, str
   ];
 }
 
-function LunarFace(): ReactElement {
+function LunarContent(): ReactElement {
   const { t } = useTranslation('plugins');
-  const phase = getLunarPhase(useCurrentTime(60_000));
+  const phase = getLunarPhase(useCurrentTime(MINUTE_MS));
   const [name, illumination] = describePhase(phase, t);
   return (
-    <FaceFrame background="night">
+    <ContentFrame background="night">
       <MoonDisc phase={phase} />
-      <FaceText size={24} weight="semiBold" color={faceColors.text}>
+      <ContentText size={24} weight="semiBold" color={pluginColors.text}>
         {name}
-      </FaceText>
-      <FaceText size={20}>{illumination}</FaceText>
-    </FaceFrame>
+      </ContentText>
+      <ContentText size={20}>{illumination}</ContentText>
+    </ContentFrame>
   );
 }
 
@@ -37,5 +38,5 @@ export const lunarPlugin: Plugin = {
   group: 'time',
   fields: {},
   getSummary: (_settings, { t, time }) => describePhase(getLunarPhase(time), t),
-  Face: LunarFace,
+  Content: LunarContent,
 };

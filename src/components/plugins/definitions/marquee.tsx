@@ -12,11 +12,11 @@ import {
   messageRule,
 } from '../../../domain/plugins/settingRules';
 import { useIsReduceMotionOn } from '../../../hooks/useIsReduceMotionOn';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceText } from '../faces/FaceText';
-import { ScrollingText } from '../faces/ScrollingText';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import { ScrollingText } from '../content/ScrollingText';
+import type { PluginContentProps, Plugin } from '../plugin';
 
 type MarqueeSettings = { text: string; speed: number };
 
@@ -29,28 +29,28 @@ function Bulbs(): ReactElement {
     <Svg width={SCREEN_WIDTH} height={SCREEN_HEIGHT} style={StyleSheet.absoluteFill}>
       {[BULB_INSET, SCREEN_HEIGHT - BULB_INSET].flatMap(y =>
         range(BULB_PITCH, SCREEN_WIDTH, BULB_PITCH).map(x => (
-          <Circle key={`${x},${y}`} cx={x} cy={y} r={6} fill={faceColors.amber} />
+          <Circle key={`${x},${y}`} cx={x} cy={y} r={6} fill={pluginColors.amber} />
         )),
       )}
     </Svg>
   );
 }
 
-function MarqueeFace({ settings }: FaceProps<MarqueeSettings>): ReactElement {
+function MarqueeContent({ settings }: PluginContentProps<MarqueeSettings>): ReactElement {
   const { t } = useTranslation('plugins');
   const isReduceMotionOn = useIsReduceMotionOn();
-  const text = settings.text.trim() || t('marquee.facePlaceholder');
+  const text = settings.text.trim() || t('marquee.contentPlaceholder');
   return (
-    <FaceFrame background="magenta">
+    <ContentFrame background="magenta">
       <Bulbs />
       {isReduceMotionOn ? (
-        <FaceText size={36} weight="extraBold" color={faceColors.text} lineCount={4}>
+        <ContentText size={36} weight="extraBold" color={pluginColors.text} lineCount={4}>
           {text}
-        </FaceText>
+        </ContentText>
       ) : (
         <ScrollingText text={text} pixelsPerSecond={getPixelsPerSecond(settings.speed)} />
       )}
-    </FaceFrame>
+    </ContentFrame>
   );
 }
 
@@ -72,5 +72,5 @@ export const marqueePlugin: Plugin<MarqueeSettings> = {
     },
   },
   getSummary: ({ text }) => [text],
-  Face: MarqueeFace,
+  Content: MarqueeContent,
 };

@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { symbolRule } from '../../../domain/plugins/settingRules';
-import { faceColors } from '../../../theme/faceColors';
-import { PriceFace } from '../faces/PriceFace';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { PriceContent } from '../content/PriceContent';
+import type { PluginContentProps, Plugin } from '../plugin';
 
 type StockSettings = { symbol: string };
 
-function StockFace({ settings, pluginData }: FaceProps<StockSettings>): ReactElement {
+function StockContent({ settings, pluginData }: PluginContentProps<StockSettings>): ReactElement {
   const { t } = useTranslation('plugins');
   return (
-    <PriceFace
+    <PriceContent
       background="ocean"
       icon={ChartLine}
-      iconColor={faceColors.blue}
-      title={settings.symbol.trim() || t('stock.faceTitle')}
+      iconColor={pluginColors.blue}
+      title={settings.symbol.trim() || t('stock.contentTitle')}
       pluginData={pluginData}
     />
   );
@@ -36,5 +36,5 @@ export const stockPlugin: Plugin<StockSettings> = {
     },
   },
   getSummary: ({ symbol }) => [symbol],
-  Face: StockFace,
+  Content: StockContent,
 };

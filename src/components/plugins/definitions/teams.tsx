@@ -10,36 +10,41 @@ import { useTranslation } from 'react-i18next';
 
 import { type TeamsData, teamsDataSchema } from '../../../contracts/pluginData';
 import { booleanRule } from '../../../domain/plugins/settingRules';
-import type { FaceBackground } from '../../../theme/faceColors';
-import { IconFace } from '../faces/IconFace';
-import type { FaceProps, Plugin } from '../plugin';
+import type { PluginBackground } from '../../../theme/pluginColors';
+import { IconContent } from '../content/IconContent';
+import type { PluginContentProps, Plugin } from '../plugin';
 
 type TeamsSettings = { enabled: boolean };
 
-const APPEARANCES: Record<TeamsData['presence'], { background: FaceBackground; icon: LucideIcon }> =
-  {
-    available: { background: 'green', icon: CircleCheck },
-    busy: { background: 'red', icon: Ban },
-    doNotDisturb: { background: 'red', icon: CircleMinus },
-    away: { background: 'amber', icon: Clock },
-    offline: { background: 'slate', icon: CircleX },
-  };
+const APPEARANCES: Record<
+  TeamsData['presence'],
+  { background: PluginBackground; icon: LucideIcon }
+> = {
+  available: { background: 'green', icon: CircleCheck },
+  busy: { background: 'red', icon: Ban },
+  doNotDisturb: { background: 'red', icon: CircleMinus },
+  away: { background: 'amber', icon: Clock },
+  offline: { background: 'slate', icon: CircleX },
+};
 
-function TeamsFace({ settings: { enabled }, pluginData }: FaceProps<TeamsSettings>): ReactElement {
+function TeamsContent({
+  settings: { enabled },
+  pluginData,
+}: PluginContentProps<TeamsSettings>): ReactElement {
   const { t } = useTranslation('plugins');
   const presence = teamsDataSchema.safeParse(pluginData).data?.presence;
   if (!enabled || presence === undefined) {
     return (
-      <IconFace
+      <IconContent
         background={enabled ? 'indigo' : 'graphite'}
         icon={Users}
-        title={t('teams.faceTitle')}
-        caption={t(enabled ? 'face.noData' : 'teams.off')}
+        title={t('teams.contentTitle')}
+        caption={t(enabled ? 'content.noData' : 'teams.off')}
       />
     );
   }
   return (
-    <IconFace
+    <IconContent
       {...APPEARANCES[presence]}
       title={t(`teams.presence.${presence}`)}
       caption={t('teams.name')}
@@ -61,5 +66,5 @@ export const teamsPlugin: Plugin<TeamsSettings> = {
   },
   getSummary: ({ enabled }, { t }) => [t(enabled ? 'teams.on' : 'teams.off')],
   isTurnedOff: ({ enabled }) => !enabled,
-  Face: TeamsFace,
+  Content: TeamsContent,
 };

@@ -11,39 +11,45 @@ import {
   type TemperatureUnit,
   temperatureUnitRule,
 } from '../../../domain/plugins/settingRules';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceFrame } from '../faces/FaceFrame';
-import { FaceFigure, FaceText } from '../faces/FaceText';
-import { ConditionIcon, Forecast } from '../faces/Forecast';
-import { IconFace } from '../faces/IconFace';
-import type { FaceProps, Plugin } from '../plugin';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentFrame } from '../content/ContentFrame';
+import { ContentText } from '../content/ContentText';
+import { ContentValue } from '../content/ContentValue';
+import { ConditionIcon, Forecast } from '../content/Forecast';
+import { IconContent } from '../content/IconContent';
+import type { PluginContentProps, Plugin } from '../plugin';
 
 type WeatherSettings = { city: string; units: TemperatureUnit };
 
 const DARK_CONDITIONS: readonly WeatherCondition[] = ['rain', 'storm', 'fog'];
 
-function WeatherFace({ settings, pluginData }: FaceProps<WeatherSettings>): ReactElement {
+function WeatherContent({
+  settings,
+  pluginData,
+}: PluginContentProps<WeatherSettings>): ReactElement {
   const { t } = useTranslation('plugins');
   const weather = weatherDataSchema.safeParse(pluginData).data;
   if (weather === undefined) {
     const title = settings.city.trim() || t('weather.name');
-    return <IconFace background="sky" icon={CloudSun} title={title} caption={t('face.noData')} />;
+    return (
+      <IconContent background="sky" icon={CloudSun} title={title} caption={t('content.noData')} />
+    );
   }
 
   return (
-    <FaceFrame background={DARK_CONDITIONS.includes(weather.condition) ? 'slate' : 'sky'}>
-      <FaceText weight="semiBold" color={faceColors.text}>
+    <ContentFrame background={DARK_CONDITIONS.includes(weather.condition) ? 'slate' : 'sky'}>
+      <ContentText weight="semiBold" color={pluginColors.text}>
         {settings.city}
-      </FaceText>
+      </ContentText>
       <View style={styles.current}>
         <ConditionIcon condition={weather.condition} size={62} />
-        <FaceFigure maxSize={68} maxWidth={140}>
+        <ContentValue maxSize={68} maxWidth={140}>
           {formatTemperature(weather.temperature)}
-        </FaceFigure>
+        </ContentValue>
       </View>
-      <FaceText size={18}>{t(`weather.conditions.${weather.condition}`)}</FaceText>
+      <ContentText size={18}>{t(`weather.conditions.${weather.condition}`)}</ContentText>
       {weather.forecast.length > 0 && <Forecast days={weather.forecast} />}
-    </FaceFrame>
+    </ContentFrame>
   );
 }
 
@@ -69,7 +75,7 @@ export const weatherPlugin: Plugin<WeatherSettings> = {
     },
   },
   getSummary: ({ city, units }, { t }) => [city, t(`weather.${units}`)],
-  Face: WeatherFace,
+  Content: WeatherContent,
 };
 
 const styles = StyleSheet.create({

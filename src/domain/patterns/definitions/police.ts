@@ -1,8 +1,8 @@
-import { fadeFrames, holdFrames, scrollTape } from '../stepBuilders';
+import { fadeFrames, holdFrames, scrollFrames } from '../stepBuilders';
 
 export const policeSteps = {
   'police-classic': holdFrames(450, ['RRR.BBB', 'RRR....', '....BBB', 'RRR....', '....BBB']),
-  'police-sweep': fadeFrames(160, scrollTape('BB...RR...')),
+  'police-sweep': fadeFrames(160, scrollFrames('BB...RR...')),
   'police-double-flash': holdFrames(200, [
     'RRRW...',
     '.',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { setTimeZone } from '../../../../test/support/timeZone';
-import { countDaysSince, formatDate, toCalendarDate, toLocalNoon } from '../calendarDate';
+import { countDaysSince, formatDate, formatCalendarDate, getLocalNoon } from '../calendarDate';
 
 describe('countDaysSince', () => {
   it.each([
@@ -25,15 +25,15 @@ describe('countDaysSince', () => {
   });
 
   it('counts a leap day', () => {
-    expect(countDaysSince('2028-02-28', toLocalNoon('2028-03-01'))).toBe(2);
+    expect(countDaysSince('2028-02-28', getLocalNoon('2028-03-01'))).toBe(2);
   });
 
   it('is negative for a future date', () => {
-    expect(countDaysSince('2027-01-12', toLocalNoon('2027-01-11'))).toBe(-1);
+    expect(countDaysSince('2027-01-12', getLocalNoon('2027-01-11'))).toBe(-1);
   });
 });
 
-describe('toLocalNoon', () => {
+describe('getLocalNoon', () => {
   it.each(['America/Los_Angeles', 'Pacific/Auckland', 'America/Santiago'])(
     'keeps every date in %s',
     timeZone => {
@@ -41,7 +41,7 @@ describe('toLocalNoon', () => {
       const dates = fc
         .date({ min: new Date('1970-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
         .map(date => date.toISOString().slice(0, 10));
-      fc.assert(fc.property(dates, date => toCalendarDate(toLocalNoon(date)) === date));
+      fc.assert(fc.property(dates, date => formatCalendarDate(getLocalNoon(date)) === date));
     },
   );
 });

@@ -1,4 +1,5 @@
 import { setTimeZone } from '../../../../test/support/timeZone';
+import { HOUR_MS } from '../../duration';
 import { getElongation, getLunarPhase } from '../lunarPhase';
 
 /**
@@ -25,8 +26,6 @@ const FULL_MOONS = [
   '2040-11-18T19:06Z',
   '2050-05-06T22:26Z',
 ];
-
-const HOUR_MS = 60 * 60 * 1000;
 
 describe('getElongation', () => {
   it.each(NEW_MOONS)('passes 0° within an hour of the new moon at %s', instant => {

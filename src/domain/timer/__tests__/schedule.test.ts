@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { timerConfigArbitrary } from '../../../../test/support/timerArbitraries';
 import { payloadSchemas } from '../../../contracts/commands';
+import { MINUTE_MS } from '../../duration';
 import { pauseRun, renewRun, resumeRun, skipPhase, startRun } from '../runTransitions';
 import { getRound } from '../schedule';
 import { DEFAULT_TIMER_CONFIG as DEFAULTS, type TimerConfig } from '../timerConfig';
@@ -14,7 +15,6 @@ import {
   type ActiveRun,
 } from '../timerRun';
 
-const MINUTE_MS = 60_000;
 const elapsedMsArbitrary = fc.nat(12 * 60 * MINUTE_MS);
 
 function getRunAt(config: TimerConfig, time: number): ActiveRun {

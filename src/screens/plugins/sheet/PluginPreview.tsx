@@ -4,12 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { DevicePreview } from '../../../components/device/DevicePreview';
-import type { FaceProps, Plugin } from '../../../components/plugins/plugin';
+import type { PluginContentProps, Plugin } from '../../../components/plugins/plugin';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme/metrics';
 import { useSettingsSummary } from '../useSettingsSummary';
 
-interface PluginPreviewProps extends FaceProps {
+interface PluginPreviewProps extends PluginContentProps {
   plugin: Plugin;
 }
 
@@ -27,7 +27,7 @@ export function PluginPreview({ plugin, settings, pluginData }: PluginPreviewPro
   return (
     <View style={[styles.preview, !isLargeText && styles.row]}>
       <DevicePreview width={width} hasGlow={false} label={t('previewLabel', { summary })}>
-        <plugin.Face settings={settings} pluginData={pluginData} />
+        <plugin.Content settings={settings} pluginData={pluginData} />
       </DevicePreview>
       <View style={styles.texts}>
         <AppText role="heading" variant="subtitle">

@@ -8,7 +8,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Slider } from '../../../components/Slider';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { toCalendarDate, toLocalNoon } from '../../../domain/plugins/calendarDate';
+import { formatCalendarDate, getLocalNoon } from '../../../domain/plugins/calendarDate';
 import type { SettingValue } from '../../../domain/plugins/settings';
 import { TextSettingInput } from './TextSettingInput';
 
@@ -85,8 +85,8 @@ export function SettingInput({
         <DateTimeField
           {...texts}
           mode="date"
-          value={toLocalNoon(String(value))}
-          onChange={time => onChange(toCalendarDate(time))}
+          value={getLocalNoon(String(value))}
+          onChange={time => onChange(formatCalendarDate(time))}
         />
       );
     case 'dateTime':

@@ -58,7 +58,7 @@ export function ProgressRing({
 
   return (
     <View
-      style={[styles.face, { width: size, height: size }, status === 'running' && { boxShadow }]}
+      style={[styles.disc, { width: size, height: size }, status === 'running' && { boxShadow }]}
     >
       <View aria-hidden style={styles.ring}>
         <Svg width={size} height={size}>
@@ -79,7 +79,7 @@ export function ProgressRing({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  face: {
+  disc: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

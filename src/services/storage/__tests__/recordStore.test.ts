@@ -18,7 +18,7 @@ test('reads only the records of the requested device', async () => {
 
   const result = await records.readRecords(noteType, 'A');
 
-  expect(result.records).toEqual([{ deviceId: 'A', recordId: '1', value: 'first' }]);
+  expect(result).toEqual([{ deviceId: 'A', recordId: '1', value: 'first' }]);
 });
 
 test('reads many records in batches and returns them all in order', async () => {
@@ -31,7 +31,7 @@ test('reads many records in batches and returns them all in order', async () => 
 
   const result = await records.readRecords(noteType);
 
-  expect(result.records.map(record => record.value)).toEqual(notes);
+  expect(result.map(record => record.value)).toEqual(notes);
   expect(getMany.mock.calls.map(([keys]) => keys.length)).toEqual([READ_BATCH_SIZE, 1]);
 });
 
@@ -42,10 +42,11 @@ test.each([
 ])('skips a record that is %s and reads the others', async (_description, text) => {
   const { records } = createStores({ 'A/note': text, 'B/note': '{"schemaVersion":1,"data":"b"}' });
 
-  expect(await records.readRecords(noteType)).toEqual({
-    records: [{ deviceId: 'B', value: 'b' }],
-    hasUnreadableRecords: true,
-  });
+  const listener = jest.fn();
+  records.events.on('unreadableRecord', listener);
+
+  expect(await records.readRecords(noteType)).toEqual([{ deviceId: 'B', value: 'b' }]);
+  expect(listener.mock.calls).toEqual([[{ key: 'A/note' }]]);
 });
 
 test('writing over an unreadable record keeps its text', async () => {

@@ -2,9 +2,8 @@ import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import { timerConfigArbitrary } from '../../../../test/support/timerArbitraries';
+import { MINUTE_MS } from '../../../domain/duration';
 import { createSimulatedLink, type Fault, type SimulatedLink } from './simulatedLink';
-
-const MINUTE_MS = 60_000;
 
 async function startLink(): Promise<SimulatedLink> {
   const link = createSimulatedLink();

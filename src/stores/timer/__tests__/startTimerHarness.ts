@@ -1,15 +1,15 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import type { HarnessOptions } from '../../../../test/support/harness';
 import { startRuntime } from '../../../../test/support/startRuntime';
+import { MINUTE_MS } from '../../../domain/duration';
 import type { TimerConfig } from '../../../domain/timer/timerConfig';
 import { getTimerView } from '../../../domain/timer/timerView';
 import { selectTimer } from '../timerState';
 import type { TimerControl } from '../timerStore';
 
-export const MINUTE_MS = 60_000;
 export const DEVICE_ID = TEST_DEVICE_IDS.normal;
 /** Keeps the number of heartbeats in a test low. */
-export const SHORT_PHASES = { workMin: 2, breakMin: 1, longBreakMin: 3 };
+const SHORT_PHASES = { workMin: 2, breakMin: 1, longBreakMin: 3 };
 
 /** The runtime with shortcuts to one device's timer, its display and its notifications. */
 export async function startTimerHarness(options?: HarnessOptions) {

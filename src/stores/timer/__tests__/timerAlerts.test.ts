@@ -1,8 +1,8 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
+import { MINUTE_MS } from '../../../domain/duration';
 import { selectAlertProblem } from '../timerAlerts';
 import {
   DEVICE_ID,
-  MINUTE_MS,
   startRunningTimer,
   startTimerHarness,
   type TimerHarness,

@@ -2,9 +2,10 @@ import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import configFixture from '../../../../test/fixtures/storage/v1/timerConfig.json';
 import runFixture from '../../../../test/fixtures/storage/v1/timerRun.json';
 import { setTimeZone } from '../../../../test/support/timeZone';
+import { MINUTE_MS } from '../../../domain/duration';
 import { PATTERNS } from '../../../domain/patterns/catalog';
 import { DEFAULT_TIMER_CONFIG } from '../../../domain/timer/timerConfig';
-import { MINUTE_MS, startRunningTimer, startTimerHarness } from './startTimerHarness';
+import { startRunningTimer, startTimerHarness } from './startTimerHarness';
 
 describe('controls', () => {
   it('sends the first phase and its schedule on start', async () => {

@@ -11,9 +11,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WeatherCondition, WeatherData } from '../../../contracts/pluginData';
 import { formatTemperature } from '../../../domain/plugins/numberFormat';
-import { faceColors } from '../../../theme/faceColors';
+import { pluginColors } from '../../../theme/pluginColors';
 import { radius } from '../../../theme/metrics';
-import { FaceText } from './FaceText';
+import { ContentText } from './ContentText';
 
 interface ConditionIconProps {
   condition: WeatherCondition;
@@ -33,7 +33,9 @@ const CONDITION_ICONS: Record<WeatherCondition, LucideIcon> = {
 
 export function ConditionIcon({ condition, size }: ConditionIconProps): ReactElement {
   const Icon = CONDITION_ICONS[condition];
-  return <Icon size={size} color={condition === 'clear' ? faceColors.amber : faceColors.text} />;
+  return (
+    <Icon size={size} color={condition === 'clear' ? pluginColors.amber : pluginColors.text} />
+  );
 }
 
 export function Forecast({ days }: { days: WeatherData['forecast'] }): ReactElement {
@@ -41,12 +43,12 @@ export function Forecast({ days }: { days: WeatherData['forecast'] }): ReactElem
     <View style={styles.forecast}>
       {days.slice(0, MAX_DAY_COUNT).map((day, index) => (
         <View key={index} style={styles.day}>
-          <FaceText size={15}>{moment(day.date).format('ddd')}</FaceText>
+          <ContentText size={15}>{moment(day.date).format('ddd')}</ContentText>
           <ConditionIcon condition={day.condition} size={24} />
-          <FaceText size={17} weight="semiBold" color={faceColors.text}>
+          <ContentText size={17} weight="semiBold" color={pluginColors.text}>
             {formatTemperature(day.high)}
-          </FaceText>
-          <FaceText size={15}>{formatTemperature(day.low)}</FaceText>
+          </ContentText>
+          <ContentText size={15}>{formatTemperature(day.low)}</ContentText>
         </View>
       ))}
     </View>
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
     marginTop: 4,
     paddingVertical: 7,
     borderRadius: radius.control,
-    backgroundColor: faceColors.shade,
+    backgroundColor: pluginColors.shade,
   },
   day: { flex: 1, alignItems: 'center', gap: 1 },
 });

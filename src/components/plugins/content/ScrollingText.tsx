@@ -12,8 +12,8 @@ import Animated, {
 import { SCREEN_WIDTH } from '../../../contracts/deviceState';
 import { isRightToLeft, splitIntoSegments } from '../../../domain/plugins/marqueeText';
 import { useIsMotionEnabled } from '../../../hooks/useIsMotionEnabled';
-import { faceColors } from '../../../theme/faceColors';
-import { FaceText } from './FaceText';
+import { pluginColors } from '../../../theme/pluginColors';
+import { ContentText } from './ContentText';
 
 interface ScrollingTextProps {
   text: string;
@@ -58,10 +58,10 @@ export function ScrollingText({ text, pixelsPerSecond }: ScrollingTextProps): Re
         style={[isReversed ? styles.reversedRow : styles.row, scrollStyle]}
       >
         {splitIntoSegments(text).map((segment, index) => (
-          <FaceText key={index} size={FONT_SIZE} weight="extraBold" color={faceColors.text}>
+          <ContentText key={index} size={FONT_SIZE} weight="extraBold" color={pluginColors.text}>
             {/* Text layout drops an ordinary space at the end of a segment. */}
             {segment.replace(/ /g, NO_BREAK_SPACE)}
-          </FaceText>
+          </ContentText>
         ))}
       </Animated.View>
     </View>

@@ -1,5 +1,5 @@
-/** Plugin faces are pictures of the display, so their colours do not follow the colour scheme. */
-export const faceColors = {
+/** Plugin content is a picture of the display, so its colours do not follow the colour scheme. */
+export const pluginColors = {
   text: '#FFFFFF',
   secondaryText: 'rgba(255,255,255,0.82)',
   faint: 'rgba(255,255,255,0.38)',
@@ -16,7 +16,7 @@ export const faceColors = {
 };
 
 /** Vertical gradients, as top and bottom colours. */
-export const faceBackgrounds = {
+export const pluginBackgrounds = {
   graphite: ['#0D1420', '#020305'],
   sky: ['#1A74CF', '#0C3F86'],
   slate: ['#4C6482', '#1F2D42'],
@@ -31,4 +31,4 @@ export const faceBackgrounds = {
   amber: ['#A86400', '#6E3C00'],
 } as const;
 
-export type FaceBackground = keyof typeof faceBackgrounds;
+export type PluginBackground = keyof typeof pluginBackgrounds;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 
 import { getHandAngles } from '../../../domain/plugins/clockHands';
-import { faceColors } from '../../../theme/faceColors';
+import { pluginColors } from '../../../theme/pluginColors';
 
 interface SpokeProps {
   angle: number;
@@ -16,7 +16,7 @@ interface SpokeProps {
 
 const DIAL_SIZE = 208;
 
-function Spoke({ angle, start, end, width, color = faceColors.text }: SpokeProps): ReactElement {
+function Spoke({ angle, start, end, width, color = pluginColors.text }: SpokeProps): ReactElement {
   return (
     <Line
       y1={-start}
@@ -42,7 +42,7 @@ const DIAL_MARKS = (
           start={93}
           end={97}
           width={2}
-          color={faceColors.faint}
+          color={pluginColors.faint}
         />
       ),
     )}
@@ -56,8 +56,8 @@ export function ClockDial({ time }: { time: number }): ReactElement {
       {DIAL_MARKS}
       <Spoke angle={angles.hour} start={0} end={48} width={11} />
       <Spoke angle={angles.minute} start={0} end={74} width={8} />
-      <Spoke angle={angles.second} start={-18} end={86} width={3} color={faceColors.amber} />
-      <Circle r={7} fill={faceColors.amber} />
+      <Spoke angle={angles.second} start={-18} end={86} width={3} color={pluginColors.amber} />
+      <Circle r={7} fill={pluginColors.amber} />
     </Svg>
   );
 }

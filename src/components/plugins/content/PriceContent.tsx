@@ -8,14 +8,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { priceDataSchema } from '../../../contracts/pluginData';
 import { formatChange, formatPrice } from '../../../domain/plugins/numberFormat';
-import { type FaceBackground, faceColors } from '../../../theme/faceColors';
+import { type PluginBackground, pluginColors } from '../../../theme/pluginColors';
 import { radius } from '../../../theme/metrics';
-import { FaceFrame } from './FaceFrame';
-import { FaceFigure, FaceText } from './FaceText';
-import { IconFace } from './IconFace';
+import { ContentFrame } from './ContentFrame';
+import { ContentText } from './ContentText';
+import { ContentValue } from './ContentValue';
+import { IconContent } from './IconContent';
 
-interface PriceFaceProps {
-  background: FaceBackground;
+interface PriceContentProps {
+  background: PluginBackground;
   icon: LucideIcon;
   iconColor: string;
   title: string;
@@ -25,42 +26,42 @@ interface PriceFaceProps {
 
 function getTrend(changePercent: number): { TrendIcon: LucideIcon; color: string } {
   if (changePercent === 0) {
-    return { TrendIcon: Minus, color: faceColors.secondaryText };
+    return { TrendIcon: Minus, color: pluginColors.secondaryText };
   }
   return changePercent > 0
-    ? { TrendIcon: TrendingUp, color: faceColors.rising }
-    : { TrendIcon: TrendingDown, color: faceColors.falling };
+    ? { TrendIcon: TrendingUp, color: pluginColors.rising }
+    : { TrendIcon: TrendingDown, color: pluginColors.falling };
 }
 
-export function PriceFace({
+export function PriceContent({
   title,
   placeholderTitle = title,
   pluginData,
   ...appearance
-}: PriceFaceProps): ReactElement {
+}: PriceContentProps): ReactElement {
   const { t } = useTranslation('plugins');
   const quote = priceDataSchema.safeParse(pluginData).data;
   if (quote === undefined) {
-    return <IconFace {...appearance} title={placeholderTitle} caption={t('face.noData')} />;
+    return <IconContent {...appearance} title={placeholderTitle} caption={t('content.noData')} />;
   }
 
-  const { background, icon: FaceIcon, iconColor } = appearance;
+  const { background, icon: ContentIcon, iconColor } = appearance;
   const { TrendIcon, color } = getTrend(quote.changePercent);
   return (
-    <FaceFrame background={background}>
-      <FaceIcon size={48} color={iconColor} />
-      <FaceText size={26} weight="semiBold" color={faceColors.text}>
+    <ContentFrame background={background}>
+      <ContentIcon size={48} color={iconColor} />
+      <ContentText size={26} weight="semiBold" color={pluginColors.text}>
         {title}
-      </FaceText>
-      <FaceFigure maxSize={60}>{formatPrice(quote.price)}</FaceFigure>
-      <FaceText size={18}>{quote.currency}</FaceText>
+      </ContentText>
+      <ContentValue maxSize={60}>{formatPrice(quote.price)}</ContentValue>
+      <ContentText size={18}>{quote.currency}</ContentText>
       <View style={styles.change}>
         <TrendIcon size={22} color={color} />
-        <FaceText weight="semiBold" color={color}>
+        <ContentText weight="semiBold" color={color}>
           {formatChange(quote.changePercent)}
-        </FaceText>
+        </ContentText>
       </View>
-    </FaceFrame>
+    </ContentFrame>
   );
 }
 
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 5,
     borderRadius: radius.pill,
-    backgroundColor: faceColors.panel,
+    backgroundColor: pluginColors.panel,
   },
 });

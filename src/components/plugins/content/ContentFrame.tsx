@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../../contracts/deviceState';
-import { type FaceBackground, faceBackgrounds } from '../../../theme/faceColors';
+import { type PluginBackground, pluginBackgrounds } from '../../../theme/pluginColors';
 
-interface FaceFrameProps {
-  background: FaceBackground;
+interface ContentFrameProps {
+  background: PluginBackground;
   children: ReactNode;
 }
 
-const FACE_PADDING = 14;
-export const FACE_CONTENT_WIDTH = SCREEN_WIDTH - 2 * FACE_PADDING;
+const CONTENT_PADDING = 14;
+export const CONTENT_WIDTH = SCREEN_WIDTH - 2 * CONTENT_PADDING;
 
-/** Memoised, so that a ticking face does not redraw it. */
+/** Memoised, so that ticking content does not redraw it. */
 const Gradient = memo(function GradientView({
   background,
-}: Pick<FaceFrameProps, 'background'>): ReactElement {
+}: Pick<ContentFrameProps, 'background'>): ReactElement {
   const gradientId = useId();
-  const [topColor, bottomColor] = faceBackgrounds[background];
+  const [topColor, bottomColor] = pluginBackgrounds[background];
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width={SCREEN_WIDTH} height={SCREEN_HEIGHT}>
@@ -35,7 +35,7 @@ const Gradient = memo(function GradientView({
 });
 
 /** Fills the screen and centres its children in a column. */
-export function FaceFrame({ background, children }: FaceFrameProps): ReactElement {
+export function ContentFrame({ background, children }: ContentFrameProps): ReactElement {
   return (
     <View style={styles.frame}>
       <Gradient background={background} />
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    padding: FACE_PADDING,
+    padding: CONTENT_PADDING,
   },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { LunarPhase } from '../../../domain/plugins/lunarPhase';
-import { faceColors } from '../../../theme/faceColors';
+import { pluginColors } from '../../../theme/pluginColors';
 
 const RADIUS = 76;
 
@@ -37,16 +37,16 @@ export function MoonDisc({ phase }: { phase: LunarPhase }): ReactElement {
   return (
     <Svg width={212} height={176} viewBox="-106 -88 212 176">
       {STARS.map(star => (
-        <Circle key={star.cx} {...star} fill={faceColors.secondaryText} />
+        <Circle key={star.cx} {...star} fill={pluginColors.secondaryText} />
       ))}
-      <Circle r={RADIUS} fill={faceColors.moonShadow} />
+      <Circle r={RADIUS} fill={pluginColors.moonShadow} />
       <Path
         d={getLitPath(phase.illumination)}
-        fill={faceColors.moonLight}
+        fill={pluginColors.moonLight}
         transform={`rotate(${phase.isWaxing ? 0 : 180})`}
       />
       {CRATERS.map(crater => (
-        <Circle key={crater.cx} {...crater} fill={faceColors.moonCrater} />
+        <Circle key={crater.cx} {...crater} fill={pluginColors.moonCrater} />
       ))}
     </Svg>
   );

@@ -1,5 +1,0 @@
-import { useDisplayedContent } from './useDisplayedContent';
-
-export function useDisplayedDesignName(deviceId: string): string | null {
-  return useDisplayedContent(deviceId)?.name ?? null;
-}
