@@ -6,12 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DesignThumbnail } from '../../../components/designs/DesignThumbnail';
 import type { Design } from '../../../domain/designs/design';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { radius } from '../../../theme/metrics';
 
 export function DesignSummary({ design }: { design: Design }): ReactElement {
   const { t } = useTranslation('designs');
   const currentTime = useCurrentTime(null);
+  // It stands in for the sheet's title, which Sheet would announce.
+  useAnnouncement(design.name);
   // `updatedAt` is in the future after the phone's clock has been set back.
   const editTime = Math.min(Date.parse(design.updatedAt), currentTime);
 
