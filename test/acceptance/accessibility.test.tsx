@@ -57,6 +57,31 @@ describe('screens, sheets and dialogs', () => {
     },
     TOUR_TIMEOUT_MS,
   );
+
+  test('Add Device without camera access has no violation', async () => {
+    const app = await renderApp({ pairedDeviceIds: [] });
+    app.dependencies.qrScanner.access = 'denied';
+
+    await pressButton('Scan QR');
+
+    await screen.findByText('Camera access is off');
+    expect(findViolations()).toEqual([]);
+  });
+
+  test('the recovery screen has no violation', async () => {
+    // React reports the error that the boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    await renderApp({
+      prepare({ dependencies }) {
+        jest.spyOn(dependencies.keyValueStore, 'getMany').mockRejectedValueOnce(new Error('I/O'));
+      },
+    });
+
+    await screen.findByText('Something went wrong');
+    consoleError.mockRestore();
+    expect(findViolations()).toEqual([]);
+  });
 });
 
 // External checks find controls by these names, so they must not change.
