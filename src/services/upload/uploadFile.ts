@@ -1,4 +1,5 @@
 import { byteLength } from 'base64-js';
+import { Semaphore } from 'es-toolkit/promise';
 import { v4 as createUuid } from 'uuid';
 
 import { MAX_CHUNK_BYTES, type FileKind } from '../../contracts/commands';
@@ -17,17 +18,29 @@ export interface UploadOptions {
   kind: FileKind;
   base64: string;
   signal: AbortSignal;
+  /** From `createChunkWindow`. Omitted, the upload has a window of its own. */
+  chunkWindow?: Semaphore;
   /** Receives the acknowledged fraction of the file. */
   onProgress(fraction: number): void;
 }
 
 export type UploadResult = { status: 'uploaded' } | { status: 'cancelled' } | CommandFailure;
 
+/**
+ * Uploads that share a socket must share one window: a chunk's timeout also runs while it waits
+ * behind the chunks of other uploads, including cancelled ones.
+ */
+export function createChunkWindow(): Semaphore {
+  return new Semaphore(MAX_PENDING_CHUNK_COUNT);
+}
+
 /** Uploads under a new `uploadId`, with a sliding window of unacknowledged chunks. */
 export async function uploadFile(
   sendCommand: SendCommand,
-  { deviceId, name, kind, base64, signal, onProgress }: UploadOptions,
+  options: UploadOptions,
 ): Promise<UploadResult> {
+  const { deviceId, name, kind, base64, signal, onProgress } = options;
+  const chunkWindow = options.chunkWindow ?? createChunkWindow();
   const uploadId = createUuid();
   const sizeBytes = byteLength(base64);
   const chunkCount = Math.ceil(sizeBytes / CHUNK_SIZE_BYTES);
@@ -38,11 +51,16 @@ export async function uploadFile(
     const offset = index * CHUNK_SIZE_BYTES;
     const chunkBase64 = base64.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
     const payload = { uploadId, name, kind, sizeBytes, offset, chunkBase64 };
-    replies.push(sendCommand(deviceId, 'uploadFile', payload));
+    replies.push(sendCommand(deviceId, 'uploadFile', payload).finally(() => chunkWindow.release()));
   }
 
   for (let index = 0; index < chunkCount && !signal.aborted; index += 1) {
     while (replies.length < Math.min(index + MAX_PENDING_CHUNK_COUNT, chunkCount)) {
+      await chunkWindow.acquire();
+      if (signal.aborted) {
+        chunkWindow.release();
+        return { status: 'cancelled' };
+      }
       sendNextChunk();
     }
     const reply = await replies[index];

@@ -9,6 +9,7 @@ import {
   type SendState,
 } from '../../domain/designs/sendState';
 import type { Content } from '../../services/designs/templateContent';
+import type { LedRequest } from '../../services/relay/deviceControls';
 import type { AppCore } from '../core/appCore';
 import type { SendJob } from './sendJob';
 import type { SendPipeline } from './sendPipeline';
@@ -44,6 +45,10 @@ export function createDesignSender(
     }
   }
 
+  function getLedRequest(deviceId: string): LedRequest | undefined {
+    return core.controls.store.getState().controls[deviceId]?.led?.value;
+  }
+
   function cancelSend(deviceId: string): void {
     attempts.get(deviceId)?.controller.abort();
     attempts.delete(deviceId);
@@ -70,9 +75,16 @@ export function createDesignSender(
     };
     reportProgress('rendering', 0);
 
+    const initialLedRequest = getLedRequest(deviceId);
+    const getLedState: SendJob['getLedState'] = () => {
+      const latest = getLedRequest(deviceId);
+      const isSuperseded = latest !== initialLedRequest && latest?.preserveActiveMode === false;
+      return isSuperseded ? undefined : request.ledState;
+    };
+
     // A pipeline that waits for a reply can take 10 s to notice the abort.
     const result = await Promise.race([
-      runPipeline({ deviceId, request, content, signal, reportProgress }),
+      runPipeline({ deviceId, request, content, signal, getLedState, reportProgress }),
       new Promise<null>(resolve => signal.addEventListener('abort', () => resolve(null))),
     ]);
     if (result === null || signal.aborted) {

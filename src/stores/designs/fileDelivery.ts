@@ -2,13 +2,14 @@ import type { LedState } from '../../contracts/deviceState';
 import {
   getErrorCode,
   isCommandFailure,
+  UNAVAILABLE_FAILURE,
   type CommandFailure,
   type CommandResult,
 } from '../../domain/commandResult';
 import type { Output } from '../../domain/designs/cachedImage';
 import type { SendFailure, StorageShortage } from '../../domain/designs/sendState';
 import { checkStorage, type SentFile } from '../../domain/designs/sentFile';
-import { uploadFile } from '../../services/upload/uploadFile';
+import { createChunkWindow, uploadFile } from '../../services/upload/uploadFile';
 import type { AppCore } from '../core/appCore';
 import type { SendJob } from './sendJob';
 import type { SentFileStore } from './sentFileStore';
@@ -28,10 +29,17 @@ export interface FileDelivery {
     onProgress: (fraction: number) => void,
   ): Promise<SendFailure | null>;
   showFile(job: SendJob, deviceFileName: string): Promise<ShowResult>;
+  /** Whether `showFile` failed because the device lacks the file. */
+  isFileMissing(
+    deviceId: string,
+    deviceFileName: string,
+    failure: CommandFailure,
+  ): Promise<boolean>;
 }
 
 export function createFileDelivery(core: AppCore, sentFiles: SentFileStore): FileDelivery {
-  const { controls, dependencies, devices, sendCommand } = core;
+  const { availability, controls, dependencies, deviceFiles, devices, sendCommand } = core;
+  const chunkWindow = createChunkWindow();
 
   function getShortage(deviceId: string, { sizeBytes }: SentFile): StorageShortage {
     const { storageTotal = 0, storageUsed = 0 } = devices.getSnapshot(deviceId) ?? {};
@@ -81,7 +89,15 @@ export function createFileDelivery(core: AppCore, sentFiles: SentFileStore): Fil
         sentFiles.recordFile(deviceId, file),
       ]);
       const name = file.deviceFileName;
-      const options = { deviceId, name, kind: output.kind, base64, signal, onProgress };
+      const options = {
+        deviceId,
+        name,
+        kind: output.kind,
+        base64,
+        signal,
+        chunkWindow,
+        onProgress,
+      };
       const result = await uploadFile(sendCommand, options);
       if (result.status === 'uploaded' || result.status === 'cancelled') {
         return null;
@@ -91,11 +107,26 @@ export function createFileDelivery(core: AppCore, sentFiles: SentFileStore): Fil
         getErrorCode(result) === 'storageFull' ? checkDeviceStorage(deviceId, file) : null;
       return lateShortage ?? { type: 'command', failure: result };
     },
-    async showFile({ deviceId, request }, name) {
+    async showFile({ deviceId, getLedState }, name) {
+      // The LEDs are untouched, so their control must not record a failed restore.
+      if (availability.getAvailability(deviceId) !== 'online') {
+        return { file: UNAVAILABLE_FAILURE, ledFailure: Promise.resolve(null) };
+      }
       const reply = sendCommand(deviceId, 'showFile', { name });
       // `showFile` turns the LEDs off. Waiting for its reply would leave them off if the phone locks.
-      const ledFailure = restoreLeds(deviceId, request.ledState);
+      const ledFailure = restoreLeds(deviceId, getLedState());
       return { file: await reply, ledFailure };
+    },
+    async isFileMissing(deviceId, name, failure) {
+      if (failure.status !== 'failed' || failure.reason !== 'refused') {
+        return false;
+      }
+      if (failure.code !== null) {
+        return failure.code === 'fileNotFound';
+      }
+      // Error codes are optional, so only a new listing tells.
+      const result = await deviceFiles.refreshFiles(deviceId);
+      return result.status === 'acked' && !result.data.files.some(file => file.name === name);
     },
   };
 }

@@ -1,12 +1,7 @@
 import { isCommandFailure } from '../../domain/commandResult';
 import type { Output } from '../../domain/designs/cachedImage';
 import { formatDeviceFileName } from '../../domain/designs/deviceFileName';
-import {
-  CANCELLED_SEND,
-  getSendErrorCode,
-  type SendFailure,
-  type SendResult,
-} from '../../domain/designs/sendState';
+import { CANCELLED_SEND, type SendFailure, type SendResult } from '../../domain/designs/sendState';
 import { getOwnerId, type SentFile } from '../../domain/designs/sentFile';
 import { SourceImageError } from '../../rendering/errors';
 import type { FileCollector } from '../../services/designs/fileCollector';
@@ -94,7 +89,11 @@ export function createSendPipeline(parts: SendPipelineParts): SendPipeline {
     const deviceFileName = sentFiles.findDeviceFileName(deviceId, output);
     if (deviceFileName !== null) {
       const result = await showOutput(job, output, { ...file, deviceFileName, isOwnUpload: false });
-      if (result.status !== 'failed' || getSendErrorCode(result.failure) !== 'fileNotFound') {
+      const needsUpload =
+        result.status === 'failed' &&
+        result.failure.type === 'command' &&
+        (await delivery.isFileMissing(deviceId, deviceFileName, result.failure.failure));
+      if (!needsUpload) {
         return result;
       }
     }

@@ -6,7 +6,7 @@ import type { SendCommand } from '../../relay/relayClient';
 import { CHUNK_SIZE_BYTES, uploadFile } from '../uploadFile';
 
 /** Starts an upload whose replies the test supplies, one chunk at a time. */
-function startUpload(sizeBytes: number) {
+async function startUpload(sizeBytes: number) {
   const content = Buffer.alloc(sizeBytes, 'abcdefg');
   const chunks: { offset: number; bytes: Buffer; reply(result: CommandResult): void }[] = [];
   const fractions: number[] = [];
@@ -33,6 +33,7 @@ function startUpload(sizeBytes: number) {
     await new Promise(setImmediate);
   }
 
+  await new Promise(setImmediate);
   return { content, chunks, fractions, result, acknowledgeChunk };
 }
 
@@ -42,7 +43,7 @@ test('chunks of any file are within the limit and concatenate to it', async () =
     .map(([chunkCount, extraBytes]) => Math.max(chunkCount * CHUNK_SIZE_BYTES + extraBytes, 1));
   await fc.assert(
     fc.asyncProperty(sizes, async sizeBytes => {
-      const { content, chunks, result, acknowledgeChunk } = startUpload(sizeBytes);
+      const { content, chunks, result, acknowledgeChunk } = await startUpload(sizeBytes);
       for (let index = 0; index < chunks.length; index += 1) {
         await acknowledgeChunk(index);
       }
@@ -56,7 +57,7 @@ test('chunks of any file are within the limit and concatenate to it', async () =
 });
 
 test('four chunks are in flight, and each acknowledgement releases one more', async () => {
-  const { chunks, acknowledgeChunk } = startUpload(10 * CHUNK_SIZE_BYTES);
+  const { chunks, acknowledgeChunk } = await startUpload(10 * CHUNK_SIZE_BYTES);
   expect(chunks).toHaveLength(4);
 
   await acknowledgeChunk(0);
@@ -65,7 +66,7 @@ test('four chunks are in flight, and each acknowledgement releases one more', as
 });
 
 test('progress counts acknowledged bytes', async () => {
-  const { fractions, acknowledgeChunk } = startUpload(10 * CHUNK_SIZE_BYTES);
+  const { fractions, acknowledgeChunk } = await startUpload(10 * CHUNK_SIZE_BYTES);
 
   await acknowledgeChunk(0);
 
@@ -73,7 +74,7 @@ test('progress counts acknowledged bytes', async () => {
 });
 
 test('a timeout ends the upload without sending more', async () => {
-  const { chunks, result } = startUpload(10 * CHUNK_SIZE_BYTES);
+  const { chunks, result } = await startUpload(10 * CHUNK_SIZE_BYTES);
 
   chunks[0]!.reply({ status: 'timedOut' });
 
@@ -81,7 +82,7 @@ test('a timeout ends the upload without sending more', async () => {
 });
 
 test('an unexpected nextOffset fails the upload', async () => {
-  const { chunks, result } = startUpload(100);
+  const { chunks, result } = await startUpload(100);
 
   chunks[0]!.reply({ status: 'acked', data: { nextOffset: 99 } });
 
