@@ -57,8 +57,12 @@ export function createDeviceSession(
     if (isDisposed || result.status === 'acked' || isSocketFailure) {
       return;
     }
-    const code = getErrorCode(result);
     helloTimer.restart(HELLO_RETRY_MS);
+    // A dead socket says nothing about the device: it is replaced, and `stateTimer` still runs.
+    if (result.status === 'timedOut' && presence === 'online') {
+      return;
+    }
+    const code = getErrorCode(result);
     setPresence(code === 'unknownDevice' || code === 'deviceOffline' ? code : 'noResponse');
   }
 

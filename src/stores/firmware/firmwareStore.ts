@@ -89,7 +89,9 @@ export function createFirmwareStore(core: AppCore): FirmwareStore {
     startUpdate(deviceId) {
       const snapshot = devices.getSnapshot(deviceId);
       const targetVersion = snapshot && getAvailableVersion(snapshot);
-      if (targetVersion === null) {
+      // The desktop app can start the update while the confirmation is open.
+      const { status } = selectFirmwareUpdate(store.getState(), deviceId);
+      if (targetVersion === null || status === 'requesting' || status === 'running') {
         return;
       }
       dispatchInput(deviceId, { type: 'requested', targetVersion });
