@@ -85,7 +85,7 @@ export const marqueeSpeedRule: SettingRule<number> = {
 };
 
 export const futureInstantRule: SettingRule<string> = {
-  schema: z.iso.datetime().transform(instant => new Date(instant).toISOString()),
+  schema: z.iso.datetime({ offset: true }).transform(instant => new Date(instant).toISOString()),
   findTimeError: (instant, time) => (Date.parse(instant) <= time ? 'targetInPast' : null),
 };
 

@@ -148,8 +148,8 @@ describe('futureInstantRule', () => {
     });
   });
 
-  it('gives equal instants one spelling', () => {
-    expect(validateInput(futureInstantRule, '2027-01-11T09:42:00Z')).toEqual({
+  it.each(['2027-01-11T09:42:00Z', '2027-01-11T09:42:00+00:00'])('gives %s one spelling', input => {
+    expect(validateInput(futureInstantRule, input)).toEqual({
       value: '2027-01-11T09:42:00.000Z',
     });
   });
