@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
+import { InlineStatus } from '../../components/InlineStatus';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatDeviceId } from '../../domain/deviceId';
@@ -45,18 +46,27 @@ export function AddDeviceScreen({ navigation, route }: ScreenProps<'AddDevice'>)
     void pairing.submit(deviceId, nickname);
   }
 
-  const submit = (): void => void pairing.submit(deviceIdText, nickname);
+  function submit(): void {
+    void pairing.submit(deviceIdText, nickname);
+  }
+
   const helpLink = pairing.isNotFound && (
     <Button variant="link" label={t('openHelp')} onPress={() => navigation.navigate('Help')} />
+  );
+  const footer = (
+    <>
+      {pairing.isRetryable && (
+        <InlineStatus status="error" message={pairing.errorMessage ?? undefined} onRetry={submit} />
+      )}
+      <Button label={t('submit')} isBusy={pairing.isPending} onPress={submit} />
+    </>
   );
 
   return (
     <ColorSchemeContext value={isScanning ? 'dark' : null}>
       <Screen
         header={<Header title={t('title')} onBack={navigation.goBack} />}
-        footer={
-          !isScanning && <Button label={t('submit')} isBusy={pairing.isPending} onPress={submit} />
-        }
+        footer={!isScanning && footer}
       >
         <SegmentedControl<Method>
           options={[
@@ -80,7 +90,7 @@ export function AddDeviceScreen({ navigation, route }: ScreenProps<'AddDevice'>)
           {!isScanning && (
             <DeviceIdField
               value={deviceIdText}
-              error={pairing.errorMessage}
+              error={pairing.isRetryable ? null : pairing.errorMessage}
               onChangeText={changeDeviceIdText}
               onSubmit={submit}
             />

@@ -14,10 +14,19 @@ export interface Pairing {
   isPending: boolean;
   errorMessage: string | null;
   isNotFound: boolean;
+  /** The error says nothing about the ID, so the same input may succeed on a retry. */
+  isRetryable: boolean;
   /** Ignored while a pairing is pending. Opens the device's Home on success. */
   submit(input: string, nickname: string): Promise<void>;
   clearError(): void;
 }
+
+const RETRYABLE_STATUSES: readonly PairingError['status'][] = [
+  'noReply',
+  'noNetwork',
+  'refused',
+  'storageFailed',
+];
 
 export function usePairing(): Pairing {
   const { t } = useTranslation('pairing');
@@ -83,6 +92,7 @@ export function usePairing(): Pairing {
     isPending,
     errorMessage: error && describeError(error),
     isNotFound: error?.status === 'notFound',
+    isRetryable: error !== null && RETRYABLE_STATUSES.includes(error.status),
     submit,
     clearError: () => setError(null),
   };
