@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +22,6 @@ export function DesignLibraryScreen({
   const { t } = useTranslation('designs');
   const scrollRef = useRef<ScrollView>(null);
   const hasSend = useStore(useAppRuntime().designs.sender.store, ({ sends }) => deviceId in sends);
-  // Under the editor, a second progress card would repeat the editor's announcements.
-  const isFocused = useIsFocused();
 
   const newButton = (
     <IconButton
@@ -40,7 +37,7 @@ export function DesignLibraryScreen({
       scrollRef={scrollRef}
       header={<DeviceHeader deviceId={deviceId} title={t('title')} actions={newButton} />}
       banner={<AvailabilityBanner deviceId={deviceId} />}
-      footer={hasSend && isFocused && <SendProgressCard deviceId={deviceId} />}
+      footer={hasSend && <SendProgressCard deviceId={deviceId} />}
     >
       <DraftBanner deviceId={deviceId} />
       <LibraryContent deviceId={deviceId} scrollRef={scrollRef} />

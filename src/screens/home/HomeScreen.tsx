@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { SendProgressCard } from '../../components/designs/SendProgressCard';
 import { AvailabilityBanner } from '../../components/device/AvailabilityBanner';
 import { Screen } from '../../components/Screen';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -8,10 +9,12 @@ import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
 import { PreviewCard } from './PreviewCard';
 import { QuickStatusSection } from './quick-status/QuickStatusSection';
+import { useHasSendCard } from './quick-status/useHasSendCard';
 
 export function HomeScreen({ route }: ScreenProps<'Home'>): ReactElement {
   const { deviceId } = route.params;
   const { deviceFiles, devices } = useAppRuntime();
+  const hasSendCard = useHasSendCard(deviceId);
 
   useEffect(() => {
     devices.setLastUsedDevice(deviceId);
@@ -23,6 +26,7 @@ export function HomeScreen({ route }: ScreenProps<'Home'>): ReactElement {
     <Screen
       header={<HomeHeader deviceId={deviceId} />}
       banner={<AvailabilityBanner deviceId={deviceId} />}
+      footer={hasSendCard && <SendProgressCard deviceId={deviceId} />}
     >
       <PreviewCard deviceId={deviceId} />
       <QuickStatusSection deviceId={deviceId} />

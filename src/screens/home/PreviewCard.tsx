@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { LiveDevicePreview } from '../../components/device/LiveDevicePreview';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { LedPill } from './LedPill';
 import { ModePill } from './ModePill';
@@ -16,14 +17,17 @@ const PREVIEW_WIDTH_PER_WINDOW_HEIGHT = 0.22;
 export function PreviewCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation('home');
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const width = Math.min(MAX_PREVIEW_WIDTH, Math.round(height * PREVIEW_WIDTH_PER_WINDOW_HEIGHT));
 
   return (
     <Card style={styles.card}>
       <LiveDevicePreview deviceId={deviceId} width={width} label={t('preview')} />
-      <View style={styles.pills}>
+      <View style={[styles.pills, isLargeText && styles.wrapped]}>
         <ModePill deviceId={deviceId} />
-        <LedPill deviceId={deviceId} />
+        <View style={styles.ledPill}>
+          <LedPill deviceId={deviceId} />
+        </View>
       </View>
     </Card>
   );
@@ -33,9 +37,12 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 18, paddingTop: spacing.xl, paddingBottom: 14 },
   pills: {
     alignSelf: 'stretch',
+    marginHorizontal: -10,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  wrapped: { flexWrap: 'wrap' },
+  // A long design name is truncated, so that the card keeps its height when the status changes.
+  ledPill: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -11,7 +11,6 @@ import { useQuickStatuses } from '../../../hooks/designs/useQuickStatuses';
 import { useCanSend } from '../../../hooks/useAvailability';
 import { spacing } from '../../../theme/metrics';
 import { StatusSheet } from './sheet/StatusSheet';
-import { StatusProgress } from './StatusProgress';
 import { StatusTiles } from './StatusTiles';
 
 export function QuickStatusSection({ deviceId }: { deviceId: string }): ReactElement {
@@ -42,7 +41,6 @@ export function QuickStatusSection({ deviceId }: { deviceId: string }): ReactEle
         </View>
         <StatusTiles deviceId={deviceId} statuses={statuses} onOpenOptions={setSheetStatus} />
       </View>
-      <StatusProgress deviceId={deviceId} statuses={statuses} />
       {sheetStatus && (
         <StatusSheet
           deviceId={deviceId}

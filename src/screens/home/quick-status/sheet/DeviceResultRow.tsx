@@ -42,7 +42,7 @@ export function DeviceResultRow({ deviceId, result, onRetry }: DeviceResultRowPr
 
   const retryButton = (result.status === 'failed' || result.status === 'cancelled') && (
     <Button
-      variant="tinted"
+      variant={result.status === 'failed' ? 'destructive' : 'tinted'}
       isCompact
       label={t('common:retry')}
       accessibilityHint={t('results.retryHint', { nickname })}
