@@ -33,20 +33,26 @@ export function Banner({
   action,
   children,
 }: BannerProps): ReactElement {
-  const backgroundColor = useTheme().tones[tone].background;
+  const { colors, tones } = useTheme();
   const isLargeText = useIsLargeText();
   useAnnouncement(title);
 
   const actionButton = action && (
-    <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-      <AppText variant="label" tone={tone} style={styles.actionLabel}>
-        {action.label}
-      </AppText>
+    <Touchable
+      label={action.label}
+      onPress={action.onPress}
+      style={[styles.action, isLargeText ? styles.stackedAction : styles.trailingAction]}
+    >
+      <View style={[styles.actionPill, { backgroundColor: colors.bannerButton }]}>
+        <AppText variant="captionStrong" tone={tone} align="center">
+          {action.label}
+        </AppText>
+      </View>
     </Touchable>
   );
 
   return (
-    <View role="status" style={[styles.banner, { backgroundColor }]}>
+    <View role="status" style={[styles.banner, { backgroundColor: tones[tone].background }]}>
       {isBusy ? <Spinner tone={tone} /> : icon && <Icon icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" tone={tone}>
@@ -69,11 +75,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: 10,
     paddingHorizontal: 14,
     borderRadius: radius.control,
   },
   texts: { flex: 1, gap: 1, paddingVertical: 11 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  stackedAction: { alignSelf: 'flex-start' },
+  // A long label wraps instead of squeezing the message.
+  trailingAction: { maxWidth: '32%', marginHorizontal: -spacing.xs },
+  actionPill: { paddingHorizontal: 10, paddingVertical: 7, borderRadius: radius.iconBox },
 });

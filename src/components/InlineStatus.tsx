@@ -34,6 +34,7 @@ export function InlineStatus({
 }: InlineStatusProps): ReactElement {
   const { t } = useTranslation();
   const isError = status === 'error';
+  const canRetry = isError && onRetry !== undefined;
   useAnnouncement(isError || status === 'success' ? message : null);
 
   return (
@@ -42,11 +43,16 @@ export function InlineStatus({
       {status === 'success' && <Icon icon={Check} size={16} tone="green" />}
       {isError && <Icon icon={CircleAlert} size={16} tone="red" />}
       {message ? (
-        <AppText variant="caption" tone={TEXT_TONES[status]} style={styles.message}>
+        <AppText
+          variant="caption"
+          tone={TEXT_TONES[status]}
+          align={status === 'idle' ? 'center' : 'auto'}
+          style={canRetry ? styles.fullMessage : styles.message}
+        >
           {message}
         </AppText>
       ) : null}
-      {isError && onRetry && (
+      {canRetry && (
         <Button
           variant="destructive"
           isCompact
@@ -68,4 +74,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   message: { flexShrink: 1 },
+  fullMessage: { flex: 1 },
 });

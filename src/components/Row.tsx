@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
   largeTextMain: { flexBasis: 220 },
   texts: { flex: 1 },
   below: { alignItems: 'flex-start', marginTop: spacing.sm },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  value: { maxWidth: '52%', textAlign: 'right' },
   action: { maxWidth: '50%', paddingRight: 10, paddingVertical: 6 },
 });

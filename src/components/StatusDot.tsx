@@ -13,9 +13,9 @@ export function StatusDot({ status, testID }: StatusDotProps): ReactElement {
   return <View testID={testID} style={[styles.dot, styles[status]]} />;
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   dot: { width: 8, height: 8, borderRadius: 4 },
   online: { backgroundColor: colors.online },
   offline: { backgroundColor: colors.offline },
-  warning: { backgroundColor: tones.amber.foreground },
+  warning: { backgroundColor: colors.warning },
 }));

@@ -29,10 +29,15 @@ export const lightColors = {
   danger: '#C53030',
   online: '#16A34A',
   offline: '#98A2B0',
+  warning: '#D98A06',
   switchTrack: '#8793A3',
   thumb: '#FFFFFF',
   swatchBorder: 'rgba(23,25,28,0.14)',
   backdrop: 'rgba(14,20,29,0.42)',
+  /** A button on a tinted banner. */
+  bannerButton: 'rgba(255,255,255,0.8)',
+  /** Covers the preview of an offline display. */
+  dimmingOverlay: 'rgba(128,131,136,0.72)',
   transparent: 'transparent',
 };
 
@@ -54,6 +59,8 @@ export const darkColors: Colors = {
   switchTrack: '#66778D',
   swatchBorder: 'rgba(255,255,255,0.22)',
   backdrop: 'rgba(0,0,0,0.6)',
+  bannerButton: 'rgba(0,0,0,0.32)',
+  dimmingOverlay: 'rgba(46,55,68,0.76)',
 };
 
 export const lightTones: Record<Tone, ToneColors> = {
@@ -94,5 +101,4 @@ export const hardwareColors = {
   screen: '#05070A',
   onScreen: '#FFFFFF',
   unlitLed: '#2A313C',
-  dimmingOverlay: 'rgba(128,131,136,0.72)',
 };

@@ -17,6 +17,11 @@ body {
   flex-direction: column;
 }
 
+/* On a phone, text in a row shrinks and breaks inside a long word. CSS needs this to do the same. */
+#root [dir='auto'] {
+  min-width: 0;
+}
+
 .workbench {
   display: flex;
   align-items: center;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PRESET_COLORS } from '../../theme/pickerColors';
 import { ColorSwatch } from './ColorSwatch';
@@ -11,23 +11,20 @@ interface PresetSwatchesProps {
   isDisabled?: boolean;
 }
 
-/** One row, which scrolls on a narrow phone. */
+/** Below this width, only six 44-point targets fit in a card. */
+const MIN_FULL_ROW_WINDOW_WIDTH = 370;
+const NARROW_PRESET_COLORS = PRESET_COLORS.filter(({ name }) => name !== 'orange');
+
 export function PresetSwatches({
   selectedHex,
   onSelect,
   isDisabled,
 }: PresetSwatchesProps): ReactElement {
   const { t } = useTranslation('colorPicker');
+  const isNarrow = useWindowDimensions().width < MIN_FULL_ROW_WINDOW_WIDTH;
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.row}
-    >
-      {PRESET_COLORS.map(({ name, hex }) => (
+    <View style={styles.row}>
+      {(isNarrow ? NARROW_PRESET_COLORS : PRESET_COLORS).map(({ name, hex }) => (
         <ColorSwatch
           key={name}
           color={hex}
@@ -37,12 +34,11 @@ export function PresetSwatches({
           onPress={() => onSelect(hex)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The negative margin aligns the swatches, not their larger touch targets, with the content.
-  scroll: { flexGrow: 0, margin: -7 },
-  row: { flexGrow: 1, justifyContent: 'space-between' },
+  row: { flexDirection: 'row', justifyContent: 'space-between', margin: -7 },
 });

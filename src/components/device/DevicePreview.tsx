@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { hardwareColors } from '../../theme/colors';
+import { useTheme } from '../../theme/useTheme';
 import { DeviceGlow } from './DeviceGlow';
 import { LedRow } from './LedRow';
 import { ScaledScreen } from './ScaledScreen';
@@ -38,6 +39,7 @@ export function DevicePreview({
   hasGlow = true,
   label,
 }: DevicePreviewProps): ReactElement {
+  const { colors } = useTheme();
   const steps = useLedSteps(isDimmed ? null : leds);
   const height = width * DEVICE_HEIGHT_RATIO;
   const borderRadius = width * CORNER_RATIO;
@@ -63,7 +65,14 @@ export function DevicePreview({
         <LedRow steps={steps} brightness={brightness} pitch={width * LED_PITCH_RATIO} />
       </View>
       {/* An overlay, because iOS does not support the grayscale filter. */}
-      {isDimmed && <View style={[styles.dimming, { borderRadius }]} />}
+      {isDimmed && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { borderRadius, backgroundColor: colors.dimmingOverlay },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -98,5 +107,4 @@ function Bezel({
 const styles = StyleSheet.create({
   device: { alignItems: 'center' },
   chin: { flex: 1, justifyContent: 'center' },
-  dimming: { ...StyleSheet.absoluteFill, backgroundColor: hardwareColors.dimmingOverlay },
 });

@@ -36,6 +36,6 @@ export function DeviceSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: 14 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   texts: { flex: 1, gap: 2 },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, sizes, spacing } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -61,7 +61,8 @@ export function ToastHost(): ReactElement {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     alignSelf: 'stretch',
-    minHeight: sizes.button,
+    // Tall enough to cover a two-line header.
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

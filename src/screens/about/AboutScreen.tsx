@@ -69,6 +69,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', paddingTop: spacing.page },
+  identity: { alignItems: 'center', paddingTop: 32 },
   illustration: { marginBottom: spacing.md },
 });

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Card } from '../../components/Card';
@@ -20,9 +20,13 @@ interface DeviceCardProps {
   onPress: () => void;
 }
 
+/** Below this width, a smaller preview keeps the status on one line. */
+const NARROW_WINDOW_WIDTH = 360;
+
 export function DeviceCard({ deviceId, onPress }: DeviceCardProps): ReactElement {
   const { t } = useTranslation('devices');
   const { promptRename, confirmRemoval } = useDeviceActions(deviceId);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const swipeable = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -66,7 +70,7 @@ export function DeviceCard({ deviceId, onPress }: DeviceCardProps): ReactElement
         <Card isPadded={false}>
           <DeviceSummary
             deviceId={deviceId}
-            previewWidth={60}
+            previewWidth={isNarrow ? 44 : 60}
             trailing={<Icon icon={ChevronRight} size={18} tone="secondary" />}
           />
         </Card>

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AnimatedHeight } from '../../components/AnimatedHeight';
 import { Button } from '../../components/Button';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { Row } from '../../components/Row';
 import { getAvailableVersion } from '../../domain/firmware';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCanSend } from '../../hooks/useAvailability';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -25,6 +27,11 @@ export function FirmwareRow({ deviceId }: { deviceId: string }): ReactElement {
   const update = useStore(firmware.store, state => selectFirmwareUpdate(state, deviceId));
   const isUpdateOffered =
     availableVersion !== null && update.status !== 'running' && update.status !== 'failed';
+  const successMessage =
+    update.status === 'succeeded' && availableVersion === null
+      ? t('firmware.succeeded', { version: update.targetVersion })
+      : null;
+  useAnnouncement(successMessage);
 
   async function confirmUpdate(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -53,7 +60,8 @@ export function FirmwareRow({ deviceId }: { deviceId: string }): ReactElement {
             icon={availableVersion === null ? Cpu : Download}
             iconTone={availableVersion === null ? 'green' : 'blue'}
             title={version === null ? t('firmware.unknown') : t('firmware.version', { version })}
-            subtitle={getSubtitle()}
+            subtitle={successMessage ?? getSubtitle()}
+            subtitleTone={successMessage === null ? 'secondary' : 'green'}
           />
         </View>
         {isUpdateOffered && (
@@ -67,11 +75,13 @@ export function FirmwareRow({ deviceId }: { deviceId: string }): ReactElement {
           />
         )}
       </View>
-      <FirmwareStatus
-        update={update}
-        canRetry={canSend && availableVersion !== null}
-        onRetry={() => firmware.startUpdate(deviceId)}
-      />
+      <AnimatedHeight>
+        <FirmwareStatus
+          update={update}
+          canRetry={canSend && availableVersion !== null}
+          onRetry={() => firmware.startUpdate(deviceId)}
+        />
+      </AnimatedHeight>
     </View>
   );
 }

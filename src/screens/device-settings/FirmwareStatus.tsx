@@ -54,13 +54,6 @@ export function FirmwareStatus({
           )}
         </View>
       );
-    case 'succeeded':
-      return (
-        <InlineStatus
-          status="success"
-          message={t('firmware.succeeded', { version: update.targetVersion })}
-        />
-      );
     default:
       return null;
   }

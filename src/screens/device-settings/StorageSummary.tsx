@@ -26,6 +26,7 @@ export function StorageSummary({ usage, files }: StorageSummaryProps): ReactElem
   const formatBytes = useFormatBytes();
   const { usedBytes, totalBytes, summary } = usage;
   const bytesByKind = getUsedBytesByKind(files ?? [], usedBytes);
+  const usedKinds = FILE_KINDS.filter(kind => bytesByKind[kind] > 0);
   const freeBytes = Math.max(0, totalBytes - usedBytes);
   const getFraction = (sizeBytes: number): number => sizeBytes / Math.max(1, totalBytes);
 
@@ -46,7 +47,7 @@ export function StorageSummary({ usage, files }: StorageSummaryProps): ReactElem
         aria-valuenow={Math.round(100 * getFraction(usedBytes))}
         style={styles.bar}
       >
-        {FILE_KINDS.filter(kind => bytesByKind[kind] > 0).map(kind => (
+        {usedKinds.map(kind => (
           <View
             key={kind}
             style={[
@@ -59,9 +60,9 @@ export function StorageSummary({ usage, files }: StorageSummaryProps): ReactElem
           />
         ))}
       </View>
-      {files !== null && (
+      {files !== null && usedKinds.length > 0 && (
         <View style={styles.legend}>
-          {FILE_KINDS.map(kind => (
+          {usedKinds.map(kind => (
             <View key={kind} style={styles.legendItem}>
               <ColorDot color={fileKindColors[kind]} size={8} />
               <AppText variant="caption" tone="secondary">

@@ -65,5 +65,5 @@ export function LedStatus({ deviceId, listedPatterns }: LedStatusProps): ReactEl
       />
     );
   }
-  return <InlineStatus status="idle" />;
+  return <InlineStatus status="idle" message={t(canSend ? 'status.idle' : 'status.unavailable')} />;
 }

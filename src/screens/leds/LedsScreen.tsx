@@ -70,5 +70,5 @@ export function LedsScreen({ route }: ScreenProps<'Leds'>): ReactElement {
 
 const styles = StyleSheet.create({
   // The status line has padding of its own.
-  footer: { marginBottom: -spacing.md },
+  footer: { marginBottom: -spacing.xs },
 });

@@ -18,7 +18,7 @@ function getSideTransform(frontWidth: number, direction: -1 | 1): ViewStyle {
 
 /** Three displays in a fan, which shrink on short screens. */
 export function WelcomeHero(): ReactElement {
-  const frontWidth = Math.min(MAX_FRONT_WIDTH, useWindowDimensions().height * 0.165);
+  const frontWidth = Math.min(MAX_FRONT_WIDTH, useWindowDimensions().height * 0.16);
   const sideWidth = frontWidth * SIDE_SCALE;
 
   return (
@@ -35,6 +35,12 @@ export function WelcomeHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 32 },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 40,
+    paddingBottom: 16,
+  },
   side: { position: 'absolute' },
 });

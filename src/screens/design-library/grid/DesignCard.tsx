@@ -84,7 +84,8 @@ export const DesignCard = memo(function DesignCardView({
       <Button
         variant="tinted"
         isCompact
-        label={t('card.send')}
+        label={t(isSending ? 'card.sending' : 'card.send')}
+        aria-label={t('card.send')}
         accessibilityHint={t('card.sendHint', { name })}
         isDisabled={!canSend}
         isBusy={isSending}

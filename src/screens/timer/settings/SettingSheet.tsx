@@ -1,3 +1,4 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -54,6 +55,7 @@ export function SettingSheet(props: SettingSheetProps): ReactElement {
     const canClose =
       !hasChanges ||
       (await confirm({
+        icon: Trash2,
         title: t('settings.discard.title'),
         message: t('settings.discard.message'),
         confirmLabel: t('settings.discard.confirm'),

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorDot } from '../../../components/color/ColorDot';
-import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -41,7 +40,11 @@ export function TimerSettings({ deviceId }: { deviceId: string }): ReactElement 
             key={phase}
             title={t(`settings.phase.${phase}`)}
             value={t('settings.minutes', { minutes: config[DURATION_SETTINGS[phase]] })}
-            leading={<ColorDot color={config.colors[phase]} size={DOT_SIZE} />}
+            leading={
+              <View style={styles.dot}>
+                <ColorDot color={config.colors[phase]} size={DOT_SIZE} />
+              </View>
+            }
             isDisabled={isLocked}
             onPress={() => setEditedTarget(phase)}
           />
@@ -49,11 +52,8 @@ export function TimerSettings({ deviceId }: { deviceId: string }): ReactElement 
         <Row
           title={t('settings.longEvery')}
           value={t('settings.rounds', { count: config.longEvery })}
-          leading={
-            <View style={styles.icon}>
-              <Icon icon={Repeat} tone="secondary" />
-            </View>
-          }
+          icon={Repeat}
+          iconTone="neutral"
           isDisabled={isLocked}
           onPress={() => setEditedTarget('longEvery')}
         />
@@ -91,5 +91,6 @@ export function TimerSettings({ deviceId }: { deviceId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  icon: { width: DOT_SIZE, alignItems: 'center' },
+  // As wide as an icon box, so that all the titles align.
+  dot: { width: 36, alignItems: 'center' },
 });
