@@ -6,6 +6,7 @@ import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useRevealFocusedInput } from '../hooks/useRevealFocusedInput';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { durationsMs, radius, spacing } from '../theme/metrics';
@@ -30,7 +31,9 @@ const DRAG_THRESHOLDS: [number, number] = [-10, 10];
 
 /** A bottom sheet as tall as its content. The content is mounted only while the sheet is open. */
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
-  return isOpen ? (
+  // Overlays are above the navigator, so a sheet would hide the screen that a notification opens.
+  const isScreenFocused = useIsScreenFocused();
+  return isOpen && isScreenFocused ? (
     <Overlay kind="sheet" onRequestClose={panelProps.onClose}>
       <SheetPanel {...panelProps} />
     </Overlay>

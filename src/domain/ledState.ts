@@ -8,3 +8,8 @@ export function createSolidLedState({ h, s, v }: Hsv): LedState {
 export function areLedsOff({ mode, v }: LedState): boolean {
   return mode === 'solid' && v === 0;
 }
+
+/** `showFile` sets the value to 0, and restoring a pattern leaves it there although the LEDs are lit. */
+export function getLedColor({ mode, h, s, v }: LedState): Hsv {
+  return { h, s, v: mode === 'pattern' && v === 0 ? 100 : v };
+}

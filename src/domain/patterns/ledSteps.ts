@@ -1,5 +1,6 @@
 import { LED_COUNT, type LedState, type PatternStep } from '../../contracts/deviceState';
 import { convertHsvToHex } from '../color';
+import { getLedColor } from '../ledState';
 import { findPattern } from './catalog';
 
 export const LED_OFF_COLOR = '#000000';
@@ -13,5 +14,5 @@ export function createSolidSteps(color: string): readonly PatternStep[] {
 /** A pattern that is not in the catalogue is represented by the last solid colour. */
 export function getLedSteps(ledState: LedState): readonly PatternStep[] {
   const pattern = ledState.mode === 'pattern' ? findPattern(ledState.patternId) : undefined;
-  return pattern?.steps ?? createSolidSteps(convertHsvToHex(ledState));
+  return pattern?.steps ?? createSolidSteps(convertHsvToHex(getLedColor(ledState)));
 }

@@ -1,4 +1,3 @@
-import { pick } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +7,7 @@ import { Card } from '../../components/Card';
 import { ColorPicker } from '../../components/color/ColorPicker';
 import { LedStrip } from '../../components/device/LedStrip';
 import type { Hsv } from '../../contracts/deviceState';
-import { areLedsOff, createSolidLedState } from '../../domain/ledState';
+import { areLedsOff, createSolidLedState, getLedColor } from '../../domain/ledState';
 import { getLedSteps } from '../../domain/patterns/ledSteps';
 import { useCanSend } from '../../hooks/useAvailability';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -25,7 +24,7 @@ export function ColorPanel({ deviceId }: { deviceId: string }): ReactElement {
   const ledState = useDeviceState(deviceId, state => state.ledState) ?? UNKNOWN_LED_STATE;
   const selection = useLedSelection(deviceId);
   const stripWidth = useStripWidth();
-  const color = pick(ledState, ['h', 's', 'v']);
+  const color = getLedColor(ledState);
   const isSolid = ledState.mode === 'solid';
   const isOff = areLedsOff(ledState);
 
