@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SendFailure } from '../../domain/designs/sendState';
 import { useDescribeSendFailure } from '../../hooks/designs/useDescribeSendFailure';
@@ -21,11 +21,15 @@ interface SendFailureCardProps {
   failure: SendFailure;
 }
 
+/** The card is pinned, so a message that large text makes taller than this scrolls. */
+const MAX_SUMMARY_HEIGHT_RATIO = 0.35;
+
 export function SendFailureCard({ deviceId, name, failure }: SendFailureCardProps): ReactElement {
   const { t } = useTranslation(['apply', 'common']);
   const { sender } = useAppRuntime().designs;
   const { retrySend } = useSendDesign(deviceId);
   const canSend = useCanSend(deviceId);
+  const maxHeight = useWindowDimensions().height * MAX_SUMMARY_HEIGHT_RATIO;
   const message = useDescribeSendFailure()(failure);
   const title =
     failure.type === 'ledRestore' ? t('failure.ledRestoreTitle') : t('failure.title', { name });
@@ -33,17 +37,19 @@ export function SendFailureCard({ deviceId, name, failure }: SendFailureCardProp
 
   return (
     <Card style={styles.card}>
-      <View accessible role="alert" style={styles.summary}>
-        <IconBox icon={CircleAlert} tone="red" />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" tone="secondary">
-            {message}
-          </AppText>
+      <ScrollView alwaysBounceVertical={false} persistentScrollbar style={{ maxHeight }}>
+        <View accessible role="alert" style={styles.summary}>
+          <IconBox icon={CircleAlert} tone="red" />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption" tone="secondary">
+              {message}
+            </AppText>
+          </View>
         </View>
-      </View>
+      </ScrollView>
       <View style={styles.actions}>
         <Button
           label={t('failure.dismiss')}
@@ -70,5 +76,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });
