@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { backgroundSchema, designElementSchema, type Scene } from '../../domain/designs/design';
-import { RENDERER_VERSION } from '../../rendering/renderer';
+import { RENDERER_VERSION } from '../../rendering/rendererVersion';
 
 const HASH_LENGTH = 32;
 
