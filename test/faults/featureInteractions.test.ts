@@ -7,11 +7,11 @@ import { pairDevice } from '../../src/stores/pairing';
 import {
   createLargeScene,
   createScene,
-  DEVICE_ID,
   saveDesign,
   sendContent,
   startWithListing,
 } from '../support/designs';
+import { DEVICE_ID, getDisplay } from '../support/display';
 import { startRuntime, type RuntimeHarness } from '../support/startRuntime';
 
 const OTHER_DEVICE_ID = TEST_DEVICE_IDS.firmwareUpdate;
@@ -44,6 +44,16 @@ async function startWithSlowRelay(): Promise<RuntimeHarness> {
   app.relay.setFaults({ latencyMs: LATENCY_MS });
   return app;
 }
+
+test('an upload may take longer than 10 s while each chunk is acknowledged in time', async () => {
+  const app = await startWithSlowRelay();
+  app.relay.setFaults({ latencyMs: COMMAND_TIMEOUT_MS - 1 });
+  const { result } = await startUpload(app, DEVICE_ID);
+
+  await app.advanceTime(4 * COMMAND_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({ status: 'shown' });
+});
 
 describe('uploads that share the socket', () => {
   test('two devices have four unacknowledged chunks between them', async () => {
@@ -85,12 +95,12 @@ describe('the LEDs around a quick status', () => {
     app.runtime.controls.changeLedState(DEVICE_ID, GREEN);
     await app.advanceTime(10 * LATENCY_MS);
 
-    expect(app.relay.getDisplay(DEVICE_ID).getLedColor()).toBe('#00FF00');
+    expect(getDisplay(app).getLedColor()).toBe('#00FF00');
   });
 
   test('a status that was never sent does not light the LEDs behind a later design', async () => {
     const app = await startWithListing();
-    const display = app.relay.getDisplay(DEVICE_ID);
+    const display = getDisplay(app);
     await sendContent(app, 'busy');
     display.setSolid({ h: 0, s: 0, v: 0 });
     display.setOnline(false);
@@ -109,7 +119,7 @@ describe('the LEDs around a quick status', () => {
 describe('a relay that sends no error codes', () => {
   test('a file that was deleted on the desktop is uploaded again', async () => {
     const app = await startRuntime();
-    const display = app.relay.getDisplay(DEVICE_ID);
+    const display = getDisplay(app);
     await sendContent(app, 'busy');
     display.deleteFile(display.getDisplayedFile()!.name);
     app.relay.setFaults({ omitOptionalData: true });
@@ -157,14 +167,14 @@ test('a socket that died in the background is replaced without the offline banne
 describe('a device that was paired while its PC was off', () => {
   async function startWithOfflinePairing(): Promise<RuntimeHarness> {
     const app = await startRuntime({ pairedDeviceIds: [] });
-    app.relay.getDisplay(DEVICE_ID).setOnline(false);
+    getDisplay(app).setOnline(false);
     await pairDevice(app.runtime, DEVICE_ID, 'Office', new AbortController().signal);
     return app;
   }
 
   test('keeps its LED colour behind the first design once it is online', async () => {
     const app = await startWithOfflinePairing();
-    const display = app.relay.getDisplay(DEVICE_ID);
+    const display = getDisplay(app);
     const expectedColor = display.getLedColor();
     await saveDesign(app, createScene('#0000FF'), { designId: 'design' });
     display.setOnline(true);
@@ -198,4 +208,15 @@ test('a device that is removed and paired again starts with nothing stored', asy
 
   const keys = [...app.dependencies.keyValueStore.entries.keys()];
   expect(keys.filter(key => key.startsWith(DEVICE_ID))).toEqual([`${DEVICE_ID}/device`]);
+});
+
+test('renaming a design renames its draft, which would otherwise undo the rename', async () => {
+  const app = await startRuntime();
+  const { drafts, library } = app.runtime.designs;
+  const { id, name } = await saveDesign(app, createScene('#0000FF'));
+  await drafts.writeDraft(DEVICE_ID, { designId: id, name, scene: createScene('#FF0000') });
+
+  await library.renameDesign(id, 'Focus');
+
+  expect(await drafts.readDraft(DEVICE_ID)).toMatchObject({ name: 'Focus' });
 });

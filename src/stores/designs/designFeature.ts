@@ -48,7 +48,7 @@ export function createDesignFeature(core: AppCore): DesignFeature {
   const references = createFileReferences(core, lists, leases);
   const collector = createFileCollector(dependencies.fileStore, references);
 
-  const library = createDesignLibrary(core, lists.designs, collector);
+  const library = createDesignLibrary(core, lists, collector);
   const quickStatuses = createQuickStatusStore(lists.pinnedStatuses);
   const outputCache = createOutputCache(core, lists.outputs, renderer);
   const sentFiles = createSentFileStore(core, lists.sentFiles);

@@ -6,7 +6,7 @@ import { createCopyName, normalizeDesignName } from '../../domain/designs/design
 import type { DesignDraft } from '../../domain/designs/draft';
 import type { FileCollector } from '../../services/designs/fileCollector';
 import type { AppCore } from '../core/appCore';
-import type { StoredLists } from './storedLists';
+import type { DesignLists } from './designLists';
 
 /** The promises resolve to false or null when storage fails. */
 export interface DesignLibrary {
@@ -25,7 +25,7 @@ export interface DesignLibrary {
 
 export function createDesignLibrary(
   { dependencies: { clock }, i18n }: AppCore,
-  designs: StoredLists<Design>,
+  { designs, drafts }: DesignLists,
   collector: FileCollector,
 ): DesignLibrary {
   function findDesign(designId: string): Design | undefined {
@@ -75,6 +75,17 @@ export function createDesignLibrary(
     return replaceDesign(designId, design => [{ ...design, ...changes }]);
   }
 
+  async function renameDesign(designId: string, name: string): Promise<boolean> {
+    const deviceId = findDesign(designId)?.deviceId;
+    if (deviceId === undefined || !(await changeDesign(designId, { name }))) {
+      return false;
+    }
+    // Saving a draft of this design would otherwise bring the old name back.
+    return drafts.updateItems(deviceId, items =>
+      items.map(draft => (draft.designId === designId ? { ...draft, name } : draft)),
+    );
+  }
+
   async function copyDesign(designId: string, targetDeviceId?: string): Promise<Design | null> {
     const original = findDesign(designId);
     if (original === undefined) {
@@ -91,7 +102,7 @@ export function createDesignLibrary(
       (await designs.loadItems(deviceId)) ? designs.getItems(deviceId) : null,
     findDesign,
     saveDesign: (deviceId, draft) => storeDesign(deviceId, draft, () => normalizeName(draft.name)),
-    renameDesign: (designId, name) => changeDesign(designId, { name: normalizeName(name) }),
+    renameDesign: (designId, name) => renameDesign(designId, normalizeName(name)),
     duplicateDesign: designId => copyDesign(designId),
     copyDesign,
     markApplied: designId =>
