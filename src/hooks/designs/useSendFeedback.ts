@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Replace from 'lucide-react-native/icons/replace';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import {
   type SendResult,
 } from '../../domain/designs/sendState';
 import { useAppRuntime } from '../useAppRuntime';
+import { useConfirmReplacement } from './useConfirmReplacement';
 import { useDescribeSendFailure } from './useDescribeSendFailure';
 
 function getSuccessKey({ colors, frameRate }: Reductions): 'shown' | 'both' | keyof Reductions {
@@ -30,10 +30,12 @@ function getSuccessKey({ colors, frameRate }: Reductions): 'shown' | 'both' | ke
  */
 export function useSendFeedback(deviceId: string): (result: SendResult) => Promise<SendResult> {
   const { t } = useTranslation('apply');
-  const { sender } = useAppRuntime().designs;
+  const { designs, devices } = useAppRuntime();
+  const { sender } = designs;
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { showSuccess } = useToast();
+  const confirmReplacement = useConfirmReplacement();
   const describeFailure = useDescribeSendFailure();
 
   return useCallback(
@@ -52,14 +54,7 @@ export function useSendFeedback(deviceId: string): (result: SendResult) => Promi
       }
 
       async function offerReplacement(failure: SendFailure): Promise<SendResult> {
-        const isAccepted = await confirm({
-          title: t('replaceDialog.title'),
-          message: describeFailure(failure),
-          confirmLabel: t('replaceDialog.confirm'),
-          icon: Replace,
-          tone: 'amber',
-        });
-        if (isAccepted) {
+        if (await confirmReplacement(failure)) {
           return presentResult(await sender.retrySend(deviceId, { replacesPrevious: true }));
         }
         sender.cancelSend(deviceId);
@@ -68,7 +63,10 @@ export function useSendFeedback(deviceId: string): (result: SendResult) => Promi
 
       async function presentResult(result: SendResult): Promise<SendResult> {
         if (result.status === 'shown') {
-          showSuccess(t(`success.${getSuccessKey(result.reductions)}`, { name: result.name }));
+          // A timer that started during the upload covers the screen.
+          const isCovered = Boolean(devices.getSnapshot(deviceId)?.timerState);
+          const key = isCovered ? 'covered' : getSuccessKey(result.reductions);
+          showSuccess(t(`success.${key}`, { name: result.name }));
         }
         if (result.status !== 'failed') {
           return result;
@@ -85,6 +83,16 @@ export function useSendFeedback(deviceId: string): (result: SendResult) => Promi
 
       return presentResult(firstResult);
     },
-    [confirm, describeFailure, deviceId, navigation, sender, showSuccess, t],
+    [
+      confirm,
+      confirmReplacement,
+      describeFailure,
+      deviceId,
+      devices,
+      navigation,
+      sender,
+      showSuccess,
+      t,
+    ],
   );
 }

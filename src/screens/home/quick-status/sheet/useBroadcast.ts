@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components/toast/useToast';
 import type { QuickStatus } from '../../../../domain/designs/quickStatus';
+import type { SendFailure } from '../../../../domain/designs/sendState';
+import { useConfirmReplacement } from '../../../../hooks/designs/useConfirmReplacement';
 import { useSendDesign } from '../../../../hooks/designs/useSendDesign';
 import { useAppRuntime } from '../../../../hooks/useAppRuntime';
 import type { DeviceResult } from './DeviceResultRow';
@@ -26,9 +28,10 @@ const SENDING: DeviceResult = { status: 'sending' };
 
 export function useBroadcast(currentDeviceId: string): BroadcastControls {
   const { t } = useTranslation('quickStatus');
-  const { devices } = useAppRuntime();
+  const { designs, devices } = useAppRuntime();
   const { showError } = useToast();
   const { sendQuickStatusToDevices } = useSendDesign(currentDeviceId);
+  const confirmReplacement = useConfirmReplacement();
   const [broadcast, setBroadcast] = useState<Broadcast | null>(null);
   const isMounted = useRef(false);
 
@@ -56,6 +59,14 @@ export function useBroadcast(currentDeviceId: string): BroadcastControls {
     );
   }
 
+  async function offerReplacement(deviceId: string, failure: SendFailure): Promise<void> {
+    if (await confirmReplacement(failure)) {
+      recordResult({ deviceId, result: SENDING });
+      const result = await designs.sender.retrySend(deviceId, { replacesPrevious: true });
+      recordResult({ deviceId, result });
+    }
+  }
+
   return {
     broadcast,
     startBroadcast(deviceIds, status, untilTime) {
@@ -64,7 +75,10 @@ export function useBroadcast(currentDeviceId: string): BroadcastControls {
       void sendQuickStatusToDevices(deviceIds, status, untilTime, recordResult);
     },
     retryDevice(deviceId) {
-      if (broadcast !== null) {
+      const result = broadcast?.results.find(entry => entry.deviceId === deviceId)?.result;
+      if (result?.status === 'failed' && result.failure.type === 'replacementRequired') {
+        void offerReplacement(deviceId, result.failure);
+      } else if (broadcast !== null) {
         recordResult({ deviceId, result: SENDING });
         void sendQuickStatusToDevices(
           [deviceId],
