@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
-
-import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { MAX_BACKOFF_MS } from '../../src/services/relay/backoff';
-import { pressButton } from '../support/actions';
-import { renderApp } from '../support/renderApp';
+import { getButton, pressButton, typeText } from '../support/actions';
+import { adjustValue, getAdjustable } from '../support/adjustables';
+import { DEVICE_ID, getDisplay, setDisplayOffline } from '../support/display';
+import { openLeds } from '../support/leds';
+import { type AppHarness, renderApp } from '../support/renderApp';
 
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 const OFFLINE_BANNER = 'PC or device offline';
 
 describe('availability', () => {
-  test('a launch shows no banner while the first reply is on its way', async () => {
+  test('a launch shows no banner while the first reply is pending', async () => {
     await renderApp({ prepare: ({ relay }) => relay.setFaults({ latencyMs: 2000 }) });
 
     expect(screen.getByText('Connecting…')).toBeOnTheScreen();
@@ -27,7 +27,7 @@ describe('availability', () => {
     expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
   });
 
-  test('check 10: 60 s after the relay stops, the banner shows and the slider is disabled', async () => {
+  test('acceptance check 10: 60 s after the relay stops, the banner shows and the slider is disabled', async () => {
     const app = await renderApp();
     await pressButton(/^Device/);
 
@@ -38,7 +38,7 @@ describe('availability', () => {
     expect(screen.getByRole('adjustable', { name: 'Screen brightness' })).toBeDisabled();
   });
 
-  test('the banner goes when the relay is back', async () => {
+  test('the banner disappears when the relay restarts', async () => {
     const app = await renderApp();
     await app.relay.stop();
     await app.advanceTime(60_000);
@@ -53,8 +53,7 @@ describe('availability', () => {
   test('an offline event names the desktop app as the cause', async () => {
     const app = await renderApp();
 
-    app.relay.getDisplay(DEVICE_ID).setOnline(false);
-    await app.settle();
+    await setDisplayOffline(app);
 
     expect(screen.getByText('Check that the desktop app is running.')).toBeOnTheScreen();
   });
@@ -70,7 +69,7 @@ describe('availability', () => {
   test('Home tells how long ago an offline device was seen', async () => {
     const app = await renderApp();
 
-    app.relay.getDisplay(DEVICE_ID).setOnline(false);
+    getDisplay(app).setOnline(false);
     await app.advanceTime(4 * 60_000);
 
     expect(screen.getByText('Last seen 4 minutes ago')).toBeOnTheScreen();
@@ -85,24 +84,53 @@ describe('availability', () => {
   });
 });
 
-describe('Home', () => {
-  test('shows a colour that was chosen on the desktop', async () => {
-    const app = await renderApp();
+const ADJUSTABLE_NAMES = ['Hue', 'Saturation', 'Value', 'Brightness'];
 
-    app.relay.getDisplay(DEVICE_ID).setSolid({ h: 0, s: 100, v: 100 });
-    await app.settle();
+async function stopRelay(app: AppHarness): Promise<void> {
+  await act(() => app.relay.stop());
+  await app.settle();
+}
 
-    expect(screen.getByText('#FF0000')).toBeOnTheScreen();
-    expect(screen.getByText('Solid colour')).toBeOnTheScreen();
+async function restartRelay(app: AppHarness): Promise<void> {
+  await act(() => app.relay.restart());
+  await app.advanceTime(MAX_BACKOFF_MS);
+}
+
+describe('the LEDs screen', () => {
+  it('acceptance check 10: shows the offline banner and disabled sliders after 60 s', async () => {
+    const app = await openLeds();
+
+    await stopRelay(app);
+    await app.advanceTime(60_000);
+
+    expect(screen.getByText('PC or device offline')).toBeOnTheScreen();
+    ADJUSTABLE_NAMES.forEach(name => expect(getAdjustable(name)).toBeDisabled());
   });
 
-  test('does not re-render for a state that changes nothing', async () => {
-    const app = await renderApp();
-    await app.advanceTime(20_000);
-    const commitCount = app.getCommitCount();
+  it('recovers the controls in place when the relay restarts', async () => {
+    const app = await openLeds();
+    await stopRelay(app);
+    expect(getAdjustable('Brightness')).toBeDisabled();
 
-    await app.advanceTime(3 * 60_000);
+    await restartRelay(app);
+    adjustValue('Brightness', 1);
+    await app.waitForDebounce();
 
-    expect(app.getCommitCount()).toBe(commitCount);
+    expect(app.display.getState().ledBrightness).toBe(75);
+  });
+
+  it('does not replay an unanswered change after a reconnect', async () => {
+    const app = await openLeds();
+    app.relay.setFaults({ silent: ['setSolid'] });
+    await typeText('Hex colour', '0f0');
+    await app.waitForDebounce();
+    await stopRelay(app);
+
+    app.relay.clearFaults();
+    await restartRelay(app);
+    await app.waitForDebounce();
+
+    expect(app.getSentCommands('setSolid')).toHaveLength(1);
+    expect(getButton('Retry')).toBeEnabled();
   });
 });

@@ -3,7 +3,8 @@ import { RefreshControl } from 'react-native';
 
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import packageManifest from '../../package.json';
-import { pressButton } from '../support/actions';
+import { findButton, getButton, pressButton } from '../support/actions';
+import { adjustValue } from '../support/adjustables';
 import type { HarnessOptions } from '../support/harness';
 import { renderApp, type AppHarness } from '../support/renderApp';
 
@@ -56,10 +57,8 @@ describe('details', () => {
   test('leaving the screen sends a screen brightness that is still debounced', async () => {
     const app = await openDeviceScreen(NORMAL_ID);
 
-    fireEvent(getBrightnessSlider(), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    adjustValue('Screen brightness', 1);
+    fireEvent.press(getButton('Back'));
     await app.settle();
 
     expect(app.relay.getDisplay(NORMAL_ID).getState().screenBrightness).toBe(85);
@@ -71,7 +70,7 @@ describe('details', () => {
     await pressButton('Remove device');
     await pressButton('Remove');
 
-    expect(await screen.findByRole('button', { name: 'Scan QR' })).toBeOnTheScreen();
+    expect(await findButton('Scan QR')).toBeOnTheScreen();
   });
 
   test('About shows the app version and the privacy statement', async () => {
@@ -95,7 +94,7 @@ describe('details', () => {
 });
 
 describe('storage', () => {
-  test('check 11: deleting a file lowers the storage bar after the listFiles refresh', async () => {
+  test('acceptance check 11: deleting a file lowers the storage bar after the listFiles refresh', async () => {
     const app = await openDeviceScreen(NEARLY_FULL_ID);
     const percentBefore = getStoragePercent();
 

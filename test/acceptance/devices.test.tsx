@@ -1,7 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
-import { pressButton, typeText } from '../support/actions';
+import {
+  findButton,
+  getButton,
+  pressButton,
+  pressControl,
+  runAccessibilityAction,
+  typeText,
+} from '../support/actions';
 import { renderApp, type AppHarness } from '../support/renderApp';
 
 const { normal: OFFICE_ID, nearlyFull: STUDY_ID } = TEST_DEVICE_IDS;
@@ -9,14 +16,12 @@ const TWO_DEVICES = { pairedDeviceIds: [OFFICE_ID, STUDY_ID] };
 
 async function runCardAction(name: RegExp, actionName: 'rename' | 'remove'): Promise<void> {
   await pressButton('All devices');
-  const card = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName } }));
+  await runAccessibilityAction(name, actionName);
 }
 
 async function switchToStudy(): Promise<void> {
   await pressButton(/^Switch device/);
-  const option = await screen.findByRole('radio', { name: /^Home study/ });
-  await act(async () => fireEvent.press(option));
+  await pressControl('radio', /^Home study/);
 }
 
 function getStoredKeys(app: AppHarness, deviceId: string): string[] {
@@ -34,8 +39,8 @@ describe('Device List', () => {
 
     await pressButton('All devices');
 
-    expect(screen.getByRole('button', { name: /^Office, Online/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Home study, Offline/ })).toBeOnTheScreen();
+    expect(getButton(/^Office, Online/)).toBeOnTheScreen();
+    expect(getButton(/^Home study, Offline/)).toBeOnTheScreen();
   });
 
   test('a new nickname survives a relaunch', async () => {
@@ -46,7 +51,7 @@ describe('Device List', () => {
     await pressButton('Save');
     await app.relaunch();
 
-    expect(screen.getByRole('button', { name: 'Switch device, Büro 🖥️' })).toBeOnTheScreen();
+    expect(getButton('Switch device, Büro 🖥️')).toBeOnTheScreen();
   });
 
   test('a rename that cannot be stored is reported and undone', async () => {
@@ -58,17 +63,17 @@ describe('Device List', () => {
     await pressButton('Save');
 
     expect(await screen.findByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Office/ })).toBeOnTheScreen();
+    expect(getButton(/^Office/)).toBeOnTheScreen();
   });
 
-  test('check 12: removing the only device deletes its records and shows Welcome', async () => {
+  test('acceptance check 12: removing the only device deletes its records and shows Welcome', async () => {
     const app = await renderApp();
     await runCardAction(/^Office/, 'remove');
 
     await pressButton('Remove');
     await app.settle();
 
-    expect(await screen.findByRole('button', { name: 'Scan QR' })).toBeOnTheScreen();
+    expect(await findButton('Scan QR')).toBeOnTheScreen();
     expect(getStoredKeys(app, OFFICE_ID)).toEqual([]);
   });
 
@@ -88,7 +93,7 @@ describe('Device List', () => {
     await pressButton('Remove');
     await app.relaunch();
 
-    expect(screen.getByRole('button', { name: 'Switch device, Home study' })).toBeOnTheScreen();
+    expect(getButton('Switch device, Home study')).toBeOnTheScreen();
   });
 });
 
@@ -99,7 +104,7 @@ describe('several devices', () => {
 
     await app.relaunch();
 
-    expect(screen.getByRole('button', { name: 'Switch device, Home study' })).toBeOnTheScreen();
+    expect(getButton('Switch device, Home study')).toBeOnTheScreen();
   });
 
   test('a state of one device does not appear on the other', async () => {
@@ -134,7 +139,7 @@ describe('recovery', () => {
     });
 
     expect(await screen.findByText(/1 saved item couldn’t be opened/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Switch device, Home study' })).toBeOnTheScreen();
+    expect(getButton('Switch device, Home study')).toBeOnTheScreen();
   });
 
   test('after a crash, Restart opens the same device', async () => {
@@ -150,6 +155,6 @@ describe('recovery', () => {
     await app.settle();
     consoleError.mockRestore();
 
-    expect(await screen.findByRole('button', { name: 'Switch device, Office' })).toBeOnTheScreen();
+    expect(await findButton('Switch device, Office')).toBeOnTheScreen();
   });
 });

@@ -1,34 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
-
-import type { SimulatedDisplay } from '../../dev/mock-relay/display/simulatedDisplay';
 import { REFUSAL_MESSAGE } from '../../dev/mock-relay/faults';
-import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { getHuePoint, type Point } from '../../src/components/color/wheelGeometry';
 import { findPattern } from '../../src/domain/patterns/catalog';
-import { pressButton, typeText } from '../support/actions';
+import { MAX_BACKOFF_MS } from '../../src/services/relay/backoff';
+import { COMMAND_TIMEOUT_MS } from '../../src/services/relay/commandTracker';
+import { getButton, pressButton, typeText } from '../support/actions';
 import {
   adjustValue,
   getAdjustable,
   startSliderDrag,
   startWheelDrag,
 } from '../support/adjustables';
-import { type AppHarness, renderApp } from '../support/renderApp';
+import { FOREIGN_RUN } from '../support/display';
+import { type LedsHarness, openLeds } from '../support/leds';
 
 const GREEN = { h: 120, s: 100, v: 100 };
-const ADJUSTABLE_NAMES = ['Hue', 'Saturation', 'Value', 'Brightness'];
-const MAX_RECONNECT_DELAY_MS = 15_000;
-const COMMAND_TIMEOUT_MS = 10_000;
-
-type LedsHarness = AppHarness & { display: SimulatedDisplay };
-
-/** The display starts with hue 210, saturation 90, value 100 and brightness 70. */
-async function openLeds(): Promise<LedsHarness> {
-  const app = await renderApp();
-  await pressButton(/^LEDs/);
-  return { ...app, display: app.relay.getDisplay(TEST_DEVICE_IDS.normal) };
-}
-
 async function openPatterns(query = ''): Promise<LedsHarness> {
   const app = await openLeds();
   fireEvent.press(screen.getByRole('tab', { name: 'Patterns' }));
@@ -44,29 +31,13 @@ function getRingPoint(hue: number): Point {
   return getHuePoint(276, 30, hue);
 }
 
-async function stopRelay(app: AppHarness): Promise<void> {
-  await act(() => app.relay.stop());
-  await app.settle();
-}
-
-async function restartRelay(app: AppHarness): Promise<void> {
-  await act(() => app.relay.restart());
-  await app.advanceTime(MAX_RECONNECT_DELAY_MS);
-}
-
-async function startDesktopTimer(app: LedsHarness): Promise<void> {
-  app.display.startTimer({
-    runId: 'other-phone',
-    phase: 'work',
-    remainingSec: 600,
-    color: '#FF0000',
-    scheduledPhases: [],
-  });
+async function startForeignRun(app: LedsHarness): Promise<void> {
+  app.display.startTimer(FOREIGN_RUN);
   await app.settle();
 }
 
 describe('colour', () => {
-  it('check 5: hue 120, saturation 100, value 100 is acked and shown on Home', async () => {
+  it('acceptance check 5: hue 120, saturation 100, value 100 is acked and shown on Home', async () => {
     const app = await openLeds();
 
     adjustValue('Hue', -9);
@@ -164,7 +135,7 @@ describe('colour', () => {
 });
 
 describe('patterns', () => {
-  it('check 6: a police pattern becomes the active mode, confirmed by the device', async () => {
+  it('acceptance check 6: a police pattern becomes the active mode, confirmed by the device', async () => {
     const app = await openPatterns('police');
 
     await pressButton(/^Police classic/);
@@ -172,7 +143,7 @@ describe('patterns', () => {
 
     expect(app.display.getState().activeMode).toBe('pattern');
     expect(app.display.getPatternSteps()).toEqual(findPattern('police-classic')?.steps);
-    expect(screen.getByRole('button', { name: /^Police classic/ })).toBeSelected();
+    expect(getButton(/^Police classic/)).toBeSelected();
   });
 
   it('lists 20 patterns per page', async () => {
@@ -221,7 +192,7 @@ describe('patterns', () => {
     expect(screen.getByLabelText('Comet, No reply')).not.toBeSelected();
 
     app.relay.clearFaults();
-    await app.advanceTime(MAX_RECONNECT_DELAY_MS);
+    await app.advanceTime(MAX_BACKOFF_MS);
     await pressButton('Retry');
     await app.waitForDebounce();
 
@@ -263,49 +234,10 @@ describe('brightness', () => {
   });
 });
 
-describe('connection', () => {
-  it('check 10: shows the offline banner and disabled sliders after 60 s', async () => {
-    const app = await openLeds();
-
-    await stopRelay(app);
-    await app.advanceTime(60_000);
-
-    expect(screen.getByText('PC or device offline')).toBeOnTheScreen();
-    ADJUSTABLE_NAMES.forEach(name => expect(getAdjustable(name)).toBeDisabled());
-  });
-
-  it('recovers the controls in place when the relay restarts', async () => {
-    const app = await openLeds();
-    await stopRelay(app);
-    expect(getAdjustable('Brightness')).toBeDisabled();
-
-    await restartRelay(app);
-    adjustValue('Brightness', 1);
-    await app.waitForDebounce();
-
-    expect(app.display.getState().ledBrightness).toBe(75);
-  });
-
-  it('does not replay an unanswered change after a reconnect', async () => {
-    const app = await openLeds();
-    app.relay.setFaults({ silent: ['setSolid'] });
-    await typeText('Hex colour', '0f0');
-    await app.waitForDebounce();
-    await stopRelay(app);
-
-    app.relay.clearFaults();
-    await restartRelay(app);
-    await app.waitForDebounce();
-
-    expect(app.getSentCommands('setSolid')).toHaveLength(1);
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
-  });
-});
-
 describe('during a focus timer', () => {
   it('sends no colour when the user keeps the timer', async () => {
     const app = await openLeds();
-    await startDesktopTimer(app);
+    await startForeignRun(app);
 
     await typeText('Hex colour', '0f0');
     await pressButton('Keep timer');
@@ -316,7 +248,7 @@ describe('during a focus timer', () => {
 
   it('asks once the drag has ended, then sends its colour', async () => {
     const app = await openLeds();
-    await startDesktopTimer(app);
+    await startForeignRun(app);
 
     const drag = await startWheelDrag(getRingPoint(200));
     await drag.moveTo(getRingPoint(120));

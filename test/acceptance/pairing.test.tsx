@@ -3,10 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { REFUSAL_MESSAGE } from '../../dev/mock-relay/faults';
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { lightColors } from '../../src/theme/colors';
-import { pressButton, typeText } from '../support/actions';
+import { getButton, pressButton, typeText } from '../support/actions';
+import { DEVICE_ID, getDisplay } from '../support/display';
 import { renderApp, type AppHarness } from '../support/renderApp';
 
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 const NOT_FOUND_MESSAGE = 'Device not found — is cloud sync enabled on your PC?';
 
 function renderFreshInstall(): Promise<AppHarness> {
@@ -27,7 +27,7 @@ async function scanCodes(app: AppHarness, texts: string[]): Promise<void> {
 }
 
 describe('Welcome', () => {
-  test('check 1: a fresh install shows the three setup steps', async () => {
+  test('acceptance check 1: a fresh install shows the three setup steps', async () => {
     await renderFreshInstall();
 
     expect(screen.getByText('Plug in your display')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('Welcome', () => {
 });
 
 describe('typing an ID', () => {
-  test('check 2: the ID of an online device opens Home with a green dot', async () => {
+  test('acceptance check 2: the ID of an online device opens Home with a green dot', async () => {
     const app = await renderFreshInstall();
 
     await submitDeviceId(app, DEVICE_ID, 'Office');
@@ -58,7 +58,7 @@ describe('typing an ID', () => {
     });
   });
 
-  test('check 3: an unknown ID shows the not-found message and stores nothing', async () => {
+  test('acceptance check 3: an unknown ID shows the not-found message and stores nothing', async () => {
     const app = await renderFreshInstall();
 
     await submitDeviceId(app, 'ZZZZ-ZZZZ-ZZZZ');
@@ -134,7 +134,7 @@ describe('typing an ID', () => {
 
   test('a device whose PC is off is paired and shown offline', async () => {
     const app = await renderFreshInstall();
-    app.relay.getDisplay(DEVICE_ID).setOnline(false);
+    getDisplay(app).setOnline(false);
 
     await submitDeviceId(app, DEVICE_ID);
 
@@ -210,10 +210,10 @@ describe('scanning', () => {
 
     await scanCodes(app, [TEST_DEVICE_IDS.nearlyFull]);
 
-    expect(screen.getByRole('button', { name: 'Switch device, Home study' })).toBeOnTheScreen();
+    expect(getButton('Switch device, Home study')).toBeOnTheScreen();
   });
 
-  test('check 4: a denied camera shows the ID field and a link to Settings', async () => {
+  test('acceptance check 4: a denied camera shows the ID field and a link to Settings', async () => {
     const app = await renderFreshInstall();
     app.dependencies.qrScanner.access = 'denied';
 

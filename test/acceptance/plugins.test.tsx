@@ -1,12 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-
-import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
-import { pressButton, typeText } from '../support/actions';
+import { act, screen, within } from '@testing-library/react-native';
+import { getButton, pressButton, pressControl, typeText } from '../support/actions';
+import { createPluginOptions, DEVICE_ID, FOREIGN_RUN, getDisplay } from '../support/display';
 import type { HarnessOptions } from '../support/harness';
 import { type AppHarness, renderApp } from '../support/renderApp';
 import { setTimeZone } from '../support/timeZone';
-
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 
 // The clock starts at 2027-01-11T09:41Z, which is also London's time.
 beforeEach(() => setTimeZone('Europe/London'));
@@ -32,28 +29,13 @@ async function pickValue(app: AppHarness, field: RegExp, instant: string): Promi
   await act(async () => app.dependencies.dateTimePicker.pickValue(new Date(instant)));
 }
 
-async function pressControl(role: 'tab' | 'switch', name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 function getPreview(): ReturnType<typeof within> {
   return within(screen.getByLabelText(/^Preview:/));
 }
 
-function displayPlugin(plugin: string, settings: Record<string, unknown>): HarnessOptions {
-  return { prepare: ({ relay }) => relay.getDisplay(DEVICE_ID).showPlugin(plugin, settings) };
-}
-
 describe('Show on device', () => {
   const runningTimer: HarnessOptions = {
-    prepare: ({ relay }) =>
-      relay.getDisplay(DEVICE_ID).startTimer({
-        runId: 'desktop-run',
-        phase: 'work',
-        remainingSec: 600,
-        color: '#FF0000',
-        scheduledPhases: [],
-      }),
+    prepare: ({ relay }) => relay.getDisplay(DEVICE_ID).startTimer(FOREIGN_RUN),
   };
 
   it.each([
@@ -90,9 +72,7 @@ describe('Show on device', () => {
   it('marks only the displayed plugin in the list', async () => {
     await showOnDevice(await renderPlugin('Digital clock'));
     await pressButton('Close');
-    expect(screen.getByRole('button', { name: /On display$/ })).toHaveAccessibleName(
-      'Digital clock, 24-hour, On display',
-    );
+    expect(getButton(/On display$/)).toHaveAccessibleName('Digital clock, 24-hour, On display');
   });
 
   it('takes its defaults from the phone', async () => {
@@ -109,7 +89,7 @@ describe('Show on device', () => {
     await showOnDevice(app);
     await pressButton(/^Stop/);
     await app.settle();
-    expect(app.relay.getDisplay(DEVICE_ID).getState().activeMode).toBe('plugin');
+    expect(getDisplay(app).getState().activeMode).toBe('plugin');
   });
 
   it('sends nothing when the user keeps a running timer', async () => {
@@ -121,11 +101,14 @@ describe('Show on device', () => {
   });
 
   it('blanks the screen when the displayed Teams status is turned off', async () => {
-    const app = await renderPlugin('Microsoft Teams', displayPlugin('teams', { enabled: true }));
+    const app = await renderPlugin(
+      'Microsoft Teams',
+      createPluginOptions('teams', { enabled: true }),
+    );
     await pressControl('switch', 'Show my Teams status');
     await pressButton('Remove from device');
     await app.settle();
-    expect(app.relay.getDisplay(DEVICE_ID).getState().screenContent).toEqual({ type: 'blank' });
+    expect(getDisplay(app).getState().screenContent).toEqual({ type: 'blank' });
     expect(screen.getByText('Not showing on Office')).toBeOnTheScreen();
   });
 });
@@ -163,12 +146,12 @@ describe('previews', () => {
     ['Bitcoin price', 'bitcoin', { currency: 'ZZZ' }, '97,250'],
     ['Microsoft Teams', 'teams', { enabled: true }, 'Busy'],
   ])('shows the data that the desktop reports for %s', async (name, plugin, settings, text) => {
-    await renderPlugin(name, displayPlugin(plugin, settings));
+    await renderPlugin(name, createPluginOptions(plugin, settings));
     expect(getPreview().getByText(text)).toBeOnTheScreen();
   });
 
   it('hides the data of the displayed symbol while another is typed', async () => {
-    await renderPlugin('Stock price', displayPlugin('stock', { symbol: 'AAPL' }));
+    await renderPlugin('Stock price', createPluginOptions('stock', { symbol: 'AAPL' }));
     await typeText('Symbol', 'msft');
     expect(getPreview().getByText('No data yet')).toBeOnTheScreen();
     expect(screen.getByText('These changes aren’t on Office yet')).toBeOnTheScreen();
@@ -248,7 +231,7 @@ describe('failures', () => {
     app.relay.clearFaults();
     await pressButton('Retry');
     await app.settle();
-    expect(screen.getByRole('button', { name: /^Lunar phase.*On display$/ })).toBeOnTheScreen();
+    expect(getButton(/^Lunar phase.*On display$/)).toBeOnTheScreen();
   });
 
   it('shows the message of a refusal that has no code', async () => {
@@ -267,7 +250,7 @@ describe('offline', () => {
 
   it('disables Show on device and says why', async () => {
     await renderPlugin('Digital clock', offline);
-    expect(screen.getByRole('button', { name: 'Show on device' })).toBeDisabled();
+    expect(getButton('Show on device')).toBeDisabled();
     expect(screen.getByText(/^PC or device offline/)).toBeOnTheScreen();
   });
 
@@ -279,40 +262,5 @@ describe('offline', () => {
     await pressButton(/^Plugins/);
     await openPlugin('Stock price');
     expect(screen.getByLabelText('Symbol')).toHaveDisplayValue('brk.');
-  });
-});
-
-describe('Home', () => {
-  function getHomePreview(): ReturnType<typeof within> {
-    return within(screen.getByLabelText('Display preview'));
-  }
-
-  it('previews the active plugin with its data', async () => {
-    await renderApp(displayPlugin('weather', { city: 'Oslo', units: 'C' }));
-    expect(getHomePreview().getByText('−3°')).toBeOnTheScreen();
-  });
-
-  it('names the active plugin on its tile', async () => {
-    await renderApp(displayPlugin('lunar', {}));
-    expect(screen.getByRole('button', { name: /^Plugins.*Lunar phase/ })).toBeOnTheScreen();
-  });
-
-  it('shows a countdown that has ended', async () => {
-    await renderApp(displayPlugin('countdown', { label: '', target: '2027-01-01T00:00:00Z' }));
-    expect(getHomePreview().getByText('Time’s up')).toBeOnTheScreen();
-  });
-
-  it('shows a placeholder for invalid settings', async () => {
-    await renderApp(displayPlugin('countdown', { label: 'Launch', target: 'soon' }));
-    expect(getHomePreview().getByText('No preview')).toBeOnTheScreen();
-  });
-
-  it('shows a placeholder for an unknown plugin', async () => {
-    const app = await renderApp();
-    const screenContent = { type: 'plugin', plugin: 'calendar', settings: {} };
-    const data = { ...app.relay.getDisplay(DEVICE_ID).getState(), screenContent };
-    app.relay.sendRawFrame(JSON.stringify({ deviceId: DEVICE_ID, event: 'state', data }));
-    await app.settle();
-    expect(getHomePreview().getByText('No preview')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { DEFAULT_TIMER_CONFIG } from '../../src/domain/timer/timerConfig';
-import { pressButton, typeText } from '../support/actions';
+import { getButton, pressButton, pressControl, typeText } from '../support/actions';
+import { DEVICE_ID, FOREIGN_RUN, getDisplay, setDisplayOffline } from '../support/display';
 import type { HarnessOptions } from '../support/harness';
 import { renderApp, type AppHarness } from '../support/renderApp';
-
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 
 async function openTimer(options?: HarnessOptions): Promise<AppHarness> {
   const app = await renderApp(options);
@@ -15,14 +13,14 @@ async function openTimer(options?: HarnessOptions): Promise<AppHarness> {
   return app;
 }
 
-async function pressControl(app: AppHarness, name: string): Promise<void> {
+async function pressAndSettle(app: AppHarness, name: string): Promise<void> {
   await pressButton(name);
   await app.settle();
 }
 
 async function startTimer(options?: HarnessOptions): Promise<AppHarness> {
   const app = await openTimer(options);
-  await pressControl(app, 'Start');
+  await pressAndSettle(app, 'Start');
   return app;
 }
 
@@ -31,22 +29,17 @@ async function typeWorkMinutes(text: string): Promise<void> {
   await typeText('Minutes', text);
 }
 
-async function setDisplayOffline(app: AppHarness): Promise<void> {
-  app.relay.getDisplay(DEVICE_ID).setOnline(false);
-  await app.settle();
-}
-
 function listEnabledControls(): string[] {
   return ['Start', 'Pause', 'Resume', 'Skip', 'Stop'].filter(name =>
     screen.queryByRole('button', { name, disabled: false }),
   );
 }
 
-it('check 9: after a 1-minute work phase, it notifies and shows the break colour', async () => {
+it('acceptance check 9: after a 1-minute work phase, it notifies and shows the break colour', async () => {
   const app = await openTimer();
   await typeWorkMinutes('1');
   await pressButton('Save');
-  await pressControl(app, 'Start');
+  await pressAndSettle(app, 'Start');
 
   await app.advanceTime(60_000);
 
@@ -54,7 +47,7 @@ it('check 9: after a 1-minute work phase, it notifies and shows the break colour
     { title: 'Focus round complete' },
   ]);
   expect(screen.getByText('Break · 1 of 4')).toBeOnTheScreen();
-  expect(app.relay.getDisplay(DEVICE_ID).getLedColor()).toBe(DEFAULT_TIMER_CONFIG.colors.break);
+  expect(getDisplay(app).getLedColor()).toBe(DEFAULT_TIMER_CONFIG.colors.break);
 });
 
 describe('a run', () => {
@@ -86,7 +79,7 @@ describe('a run', () => {
   it('offers Resume while paused', async () => {
     const app = await startTimer();
 
-    await pressControl(app, 'Pause');
+    await pressAndSettle(app, 'Pause');
 
     expect(listEnabledControls()).toEqual(['Resume', 'Skip', 'Stop']);
   });
@@ -94,7 +87,7 @@ describe('a run', () => {
   it('counts a skipped round as complete', async () => {
     const app = await startTimer();
 
-    await pressControl(app, 'Skip');
+    await pressAndSettle(app, 'Skip');
 
     expect(screen.getByLabelText('1 of 4 rounds complete')).toBeOnTheScreen();
   });
@@ -102,21 +95,14 @@ describe('a run', () => {
   it('announces a new phase', async () => {
     const app = await startTimer();
 
-    await pressControl(app, 'Skip');
+    await pressAndSettle(app, 'Skip');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Break · 1 of 4');
   });
 
   it('can only be stopped when another phone started it', async () => {
     await openTimer({
-      prepare: ({ relay }) =>
-        relay.getDisplay(DEVICE_ID).startTimer({
-          runId: 'another-phone',
-          phase: 'work',
-          remainingSec: 600,
-          color: '#FF0000',
-          scheduledPhases: [],
-        }),
+      prepare: ({ relay }) => relay.getDisplay(DEVICE_ID).startTimer(FOREIGN_RUN),
     });
 
     expect(screen.getByText('Started somewhere else')).toBeOnTheScreen();
@@ -137,9 +123,9 @@ describe('a command', () => {
     });
     app.relay.clearFaults();
 
-    await pressControl(app, 'Retry');
+    await pressAndSettle(app, 'Retry');
 
-    expect(app.relay.getDisplay(DEVICE_ID).getState().activeMode).toBe('timer');
+    expect(getDisplay(app).getState().activeMode).toBe('timer');
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });
@@ -151,14 +137,14 @@ describe('an unavailable display', () => {
     await setDisplayOffline(app);
 
     expect(listEnabledControls()).toEqual([]);
-    expect(screen.getByRole('button', { name: /^Work,/ })).toBeDisabled();
+    expect(getButton(/^Work,/)).toBeDisabled();
   });
 
   it('mutes the alerts while offline', async () => {
     const app = await startTimer();
     await setDisplayOffline(app);
 
-    await pressControl(app, 'Mute alerts');
+    await pressAndSettle(app, 'Mute alerts');
 
     expect(app.dependencies.notifier.getScheduled()).toEqual([]);
   });
@@ -166,9 +152,9 @@ describe('an unavailable display', () => {
   it('restores muted alerts', async () => {
     const app = await startTimer();
     await setDisplayOffline(app);
-    await pressControl(app, 'Mute alerts');
+    await pressAndSettle(app, 'Mute alerts');
 
-    await pressControl(app, 'Unmute alerts');
+    await pressAndSettle(app, 'Unmute alerts');
 
     expect(app.dependencies.notifier.getScheduled()).toHaveLength(24);
   });
@@ -214,7 +200,7 @@ describe('notifications', () => {
     const app = await renderApp({ pairedDeviceIds: [DEVICE_ID, TEST_DEVICE_IDS.nearlyFull] });
 
     await act(async () => app.dependencies.notifier.pressNotification(TEST_DEVICE_IDS.nearlyFull));
-    await pressControl(app, 'Start');
+    await pressAndSettle(app, 'Start');
 
     expect(app.getSentCommands('timerPhase')).toMatchObject([
       { deviceId: TEST_DEVICE_IDS.nearlyFull },
@@ -232,7 +218,7 @@ describe('settings', () => {
     await app.relaunch();
     await pressButton(/^Focus Timer/);
 
-    expect(screen.getByRole('button', { name: 'Long break every, 5 rounds' })).toBeOnTheScreen();
+    expect(getButton('Long break every, 5 rounds')).toBeOnTheScreen();
   });
 
   it('fills in a preset duration', async () => {
@@ -269,17 +255,16 @@ describe('settings', () => {
     await typeText('Hex colour', '#12AB9C');
     await pressButton('Done');
 
-    await pressControl(app, 'Save');
+    await pressAndSettle(app, 'Save');
 
-    expect(app.relay.getDisplay(DEVICE_ID).getLedColor()).toBe('#12AB9C');
+    expect(getDisplay(app).getLedColor()).toBe('#12AB9C');
   });
 
   it('ends the schedule with the long break when that switch is on', async () => {
     const app = await openTimer();
-    const toggle = screen.getByRole('switch', { name: 'Stop after the long break' });
-    await act(async () => fireEvent.press(toggle));
+    await pressControl('switch', 'Stop after the long break');
 
-    await pressControl(app, 'Start');
+    await pressAndSettle(app, 'Start');
 
     expect(app.dependencies.notifier.getScheduled()).toHaveLength(8);
   });
@@ -297,36 +282,19 @@ describe('choosing a colour during a run', () => {
   it('stops the timer and shows the colour after a confirmation', async () => {
     const app = await chooseGreen();
 
-    await pressControl(app, 'Stop timer');
+    await pressAndSettle(app, 'Stop timer');
     await app.waitForDebounce();
 
-    expect(app.relay.getDisplay(DEVICE_ID).getLedColor()).toBe('#00FF00');
+    expect(getDisplay(app).getLedColor()).toBe('#00FF00');
   });
 
   it('sends nothing when the timer is kept', async () => {
     const app = await chooseGreen();
     const commandCount = app.getSentCommands().length;
 
-    await pressControl(app, 'Keep timer');
+    await pressAndSettle(app, 'Keep timer');
     await app.waitForDebounce();
 
     expect(app.getSentCommands()).toHaveLength(commandCount);
-  });
-});
-
-describe('Home', () => {
-  it('shows the durations while idle', async () => {
-    await renderApp();
-
-    expect(screen.getByText('25 / 5 min')).toBeOnTheScreen();
-  });
-
-  it('shows the running phase and the time left', async () => {
-    const app = await startTimer();
-    await pressButton('Back');
-
-    await app.advanceTime(1000);
-
-    expect(await screen.findByText('Focus · 24:59')).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,6 @@ import { createFakeFileStore } from '../fakes/fakeFileStore';
 import { createFakeKeyValueStore } from '../fakes/fakeKeyValueStore';
 import {
   createScene,
-  DEVICE_ID,
   listLocalFiles,
   saveDesign,
   sendContent,
@@ -20,6 +19,7 @@ import {
   storeDesign,
   storeImageElement,
 } from '../support/designs';
+import { DEVICE_ID } from '../support/display';
 import { createAnimatedGif } from '../support/images/createImages';
 import { startRuntime, type RuntimeHarness } from '../support/startRuntime';
 

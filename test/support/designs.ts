@@ -2,28 +2,22 @@ import { createHash } from 'node:crypto';
 
 import { PNG } from 'pngjs';
 
-import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
-import type { Design, ImageElement, Scene, TextElement } from '../../src/domain/designs/design';
+import type { Design, ImageElement, Scene } from '../../src/domain/designs/design';
 import { upsertDesign } from '../../src/domain/designs/designList';
 import type { SendRequest, SendResult } from '../../src/domain/designs/sendState';
 import { designRecordType } from '../../src/services/designs/recordTypes';
 import { storeSourceFile } from '../../src/services/images/sourceFiles';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import type { FakeDependencies } from '../fakes/fakeDependencies';
+import { DEVICE_ID, getDisplay } from './display';
 import type { Harness } from './harness';
+import { createImageElement } from './images/createScenes';
 import { startRuntime, type RuntimeHarness } from './startRuntime';
 
-export const DEVICE_ID = TEST_DEVICE_IDS.normal;
-
-const CENTER = { x: 120, y: 140, scale: 1, rotation: 0, z: 0 };
+export { DEVICE_ID };
 
 export function createScene(color: string, elements: Scene['elements'] = []): Scene {
   return { background: { type: 'color', color }, elements };
-}
-
-export function createTextElement(fields: Partial<TextElement> = {}): TextElement {
-  const text = { text: 'Hello', fontSize: 32, fontWeight: 'heavy', color: '#FFFFFF' } as const;
-  return { ...CENTER, ...text, id: 'text', kind: 'text', ...fields };
 }
 
 /** Stores `bytes` as a source file and returns an element that shows it. */
@@ -38,8 +32,7 @@ export async function storeImageElement(
     bytes.toString('base64'),
     isGif ? 'gif' : 'png',
   );
-  const kind = isGif ? 'gif' : 'image';
-  return { ...CENTER, id: fileName, kind, fileName, width: 40, height: 40, ...fields };
+  return createImageElement(fileName, { id: fileName, ...fields });
 }
 
 /** A full-screen image that does not compress: about 200 KB, or seven chunks. */
@@ -112,16 +105,23 @@ export function listLocalFiles({ dependencies }: Harness, prefix: string = ''): 
   return [...dependencies.fileStore.files.keys()].filter(name => name.startsWith(prefix));
 }
 
-export function listDeviceFiles({ relay }: Harness, prefix: string): string[] {
-  const names = relay
-    .getDisplay(DEVICE_ID)
+/** The content of the file behind the `uri` of an <Image>. */
+export function readLocalFile(
+  { dependencies: { fileStore } }: Harness,
+  uri: string,
+): Buffer | undefined {
+  return fileStore.files.get(uri.replace(`${fileStore.directoryUri}/`, ''));
+}
+
+export function listDeviceFiles(app: Harness, prefix: string): string[] {
+  const names = getDisplay(app)
     .getFiles()
     .map(file => file.name);
   return names.filter(name => name.startsWith(prefix));
 }
 
 export async function setFreeStorage(app: Harness, freeBytes: number): Promise<void> {
-  const display = app.relay.getDisplay(DEVICE_ID);
+  const display = getDisplay(app);
   display.setStorageTotal(display.getState().storageUsed + freeBytes);
   await app.settle();
 }

@@ -3,12 +3,13 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { Design } from '../../src/domain/designs/design';
+import type { Design, DesignElement } from '../../src/domain/designs/design';
 import type { DesignDraft } from '../../src/domain/designs/draft';
 import type { Point } from '../../src/domain/editor/geometry';
 import { CANVAS_GESTURE_TEST_ID } from '../../src/screens/editor/canvas/useCanvasGesture';
 import { pressButton, typeText } from './actions';
 import type { Harness } from './harness';
+import { type AppHarness, renderApp } from './renderApp';
 
 /** A stage of this size shows the canvas at one point per pixel, `STAGE_MARGIN` from its corner. */
 const STAGE_LAYOUT = { x: 0, y: 0, width: 272, height: 312 };
@@ -90,4 +91,29 @@ export function getStoredDesigns(app: Harness): Design[] {
 
 export function getStoredDraft(app: Harness): DesignDraft | undefined {
   return readRecords<DesignDraft>(app, 'draft')[0];
+}
+
+export async function renderEditor(): Promise<AppHarness> {
+  const app = await renderApp();
+  await openBlankDesign();
+  return app;
+}
+
+export async function renderEditorWithText(text: string = 'Hello'): Promise<AppHarness> {
+  const app = await renderEditor();
+  await addText(text);
+  return app;
+}
+
+export async function saveElements(app: AppHarness): Promise<DesignElement[] | undefined> {
+  await pressButton('Save');
+  return getStoredDesigns(app)[0]?.elements;
+}
+
+export const APPLIED_MESSAGE = /is on the display$/;
+
+export async function applyDesign(app: AppHarness): Promise<void> {
+  await pressButton('Apply');
+  await screen.findByText(APPLIED_MESSAGE);
+  await app.settle();
 }

@@ -1,5 +1,6 @@
 import { pressButton } from '../../../../test/support/actions';
-import { DEVICE_ID, startWithListing } from '../../../../test/support/designs';
+import { startWithListing } from '../../../../test/support/designs';
+import { DEVICE_ID } from '../../../../test/support/display';
 import { renderComponent } from '../../../../test/support/renderComponent';
 import { lunarPlugin } from '../../../components/plugins/definitions/lunar';
 import { AppRuntimeContext } from '../../../hooks/useAppRuntime';

@@ -1,8 +1,7 @@
-import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
+import { DEVICE_ID, getDisplay } from '../../../../test/support/display';
 import { startRuntime, type RuntimeHarness } from '../../../../test/support/startRuntime';
 import type { LedState } from '../../../contracts/deviceState';
 
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 const GREEN: LedState = { mode: 'solid', h: 120, s: 100, v: 100, patternId: null };
 
 function getShownBrightness(app: RuntimeHarness): number | undefined {
@@ -52,7 +51,7 @@ test('a state does not move a control while it is dragged', async () => {
   const brightnessBefore = getShownBrightness(app);
 
   app.runtime.controls.beginDrag(DEVICE_ID, 'ledBrightness');
-  app.relay.getDisplay(DEVICE_ID).setBrightness('led', 5);
+  getDisplay(app).setBrightness('led', 5);
   await app.settle();
 
   expect(getShownBrightness(app)).toBe(brightnessBefore);
@@ -75,7 +74,7 @@ test('going to the background sends a debounced change at once', async () => {
   app.runtime.controls.changeBrightness(DEVICE_ID, 'screenBrightness', 10);
   await app.setForeground(false);
 
-  expect(app.relay.getDisplay(DEVICE_ID).getState().screenBrightness).toBe(10);
+  expect(getDisplay(app).getState().screenBrightness).toBe(10);
 });
 
 test('going offline cancels a debounced change', async () => {

@@ -1,7 +1,5 @@
-import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
+import { DEVICE_ID, getDisplay, setDisplayOffline } from '../../../../test/support/display';
 import { startRuntime, type RuntimeHarness } from '../../../../test/support/startRuntime';
-
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 
 function getAvailability(app: RuntimeHarness): string {
   return app.runtime.availability.getAvailability(DEVICE_ID);
@@ -52,11 +50,10 @@ describe('commands', () => {
 
   test('a command for an offline device is never sent', async () => {
     const app = await startRuntime();
-    app.relay.getDisplay(DEVICE_ID).setOnline(false);
-    await app.settle();
+    await setDisplayOffline(app);
 
     sendListFiles(app);
-    app.relay.getDisplay(DEVICE_ID).setOnline(true);
+    getDisplay(app).setOnline(true);
     await app.settle();
 
     expect(app.getSentCommands('listFiles')).toEqual([]);
@@ -79,7 +76,7 @@ describe('connection', () => {
     app.relay.setFaults({ silent: ['listFiles'] });
 
     sendListFiles(app);
-    app.relay.getDisplay(DEVICE_ID).setBrightness('led', 10);
+    getDisplay(app).setBrightness('led', 10);
     await app.advanceTime(10_000);
 
     expect(app.getSentCommands('hello')).toHaveLength(1);

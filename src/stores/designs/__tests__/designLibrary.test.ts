@@ -1,12 +1,12 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import {
   createScene,
-  createTextElement,
-  DEVICE_ID,
   listLocalFiles,
   saveDesign,
   storeDesign,
 } from '../../../../test/support/designs';
+import { DEVICE_ID } from '../../../../test/support/display';
+import { createTextElement } from '../../../../test/support/images/createScenes';
 import { decodePng, getPixelColor } from '../../../../test/support/images/decodeImages';
 import { startRuntime, type RuntimeHarness } from '../../../../test/support/startRuntime';
 import type { Design } from '../../../domain/designs/design';
@@ -187,7 +187,7 @@ describe('thumbnails', () => {
     expect(colors).toEqual(['#0000FF']);
   });
 
-  test('are skipped when their page was left before their turn', async () => {
+  test('are skipped when they are aborted in the queue', async () => {
     const app = await startRuntime();
     const controller = new AbortController();
     const result = prepareThumbnail(app, await saveDesign(app, SCENE), controller.signal);

@@ -1,12 +1,12 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import {
   createScene,
-  DEVICE_ID,
   listLocalFiles,
   saveDesign,
   sendContent,
   storeImageElement,
 } from '../../../../test/support/designs';
+import { DEVICE_ID } from '../../../../test/support/display';
 import { createAnimatedGif } from '../../../../test/support/images/createImages';
 import { startRuntime, type RuntimeHarness } from '../../../../test/support/startRuntime';
 import type { Design } from '../../../domain/designs/design';
@@ -81,7 +81,7 @@ test('an image that only an undo step uses stays until the lease is released', a
   expect(listLocalFiles(app)).toEqual([]);
 });
 
-test('a collection during an import spares the imported file', async () => {
+test('a collection during an import keeps the imported file', async () => {
   const app = await startRuntime();
   const { fileStore } = app.dependencies;
   const { renameFile } = fileStore;

@@ -1,12 +1,12 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import {
   createScene,
-  DEVICE_ID,
   listDeviceFiles,
   saveDesign,
   sendContent,
   startWithListing,
 } from '../../../../test/support/designs';
+import { DEVICE_ID, getDisplay, getDisplayedBytes } from '../../../../test/support/display';
 import {
   decodePng,
   findColorBounds,
@@ -18,7 +18,7 @@ import { getStatusLedState } from '../../../domain/designs/quickStatus';
 import { TEMPLATE_IDS, TEMPLATES } from '../../../domain/designs/templates';
 
 function decodeScreen(app: RuntimeHarness): Bitmap {
-  return decodePng(app.relay.getDisplay(DEVICE_ID).getDisplayedFile()!.bytes);
+  return decodePng(getDisplayedBytes(app));
 }
 
 function listCommandTypes(app: RuntimeHarness, startIndex: number): string[] {
@@ -33,7 +33,7 @@ test.each(TEMPLATE_IDS)('%s sets the screen and the LEDs', async templateId => {
   await sendContent(app, templateId, { ledState: getStatusLedState({ color: ledColor }) });
 
   expect(getPixelColor(decodeScreen(app), 5, 5)).toBe(backgroundColor);
-  expect(app.relay.getDisplay(DEVICE_ID).getLedColor()).toBe(ledColor);
+  expect(getDisplay(app).getLedColor()).toBe(ledColor);
 });
 
 test.each(TEMPLATE_IDS)(

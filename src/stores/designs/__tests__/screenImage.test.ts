@@ -1,10 +1,10 @@
 import {
   createNoisePng,
-  DEVICE_ID,
   listLocalFiles,
   sendContent,
   startWithListing,
 } from '../../../../test/support/designs';
+import { DEVICE_ID, getDisplay } from '../../../../test/support/display';
 import { createAnimatedGif, padGif } from '../../../../test/support/images/createImages';
 import type { RuntimeHarness } from '../../../../test/support/startRuntime';
 import { MAX_DOWNLOAD_SIZE_BYTES } from '../../../services/designs/downloadScreenImage';
@@ -21,7 +21,7 @@ async function refreshImage(app: RuntimeHarness, name: string): Promise<Buffer |
 }
 
 async function showFromDesktop(app: RuntimeHarness, bytes: Buffer, name: string = 'photo') {
-  const display = app.relay.getDisplay(DEVICE_ID);
+  const display = getDisplay(app);
   display.addFile({ name, kind: 'image', bytes });
   display.showFile(name);
   await app.settle();
@@ -37,7 +37,7 @@ test('a file of several chunks is downloaded byte for byte', async () => {
 test('a file that this phone sent is not downloaded', async () => {
   const app = await startWithListing();
   await sendContent(app, 'busy');
-  const { name, bytes } = app.relay.getDisplay(DEVICE_ID).getDisplayedFile()!;
+  const { name, bytes } = getDisplay(app).getDisplayedFile()!;
 
   expect(await refreshImage(app, name)).toEqual(bytes);
   expect(app.getSentCommands('getInfo')).toEqual([]);
@@ -75,7 +75,7 @@ test('a replacement with the same name and size is downloaded again', async () =
 test('a sent file that the desktop app overwrote is downloaded', async () => {
   const app = await startWithListing();
   await sendContent(app, 'busy');
-  const { name } = app.relay.getDisplay(DEVICE_ID).getDisplayedFile()!;
+  const { name } = getDisplay(app).getDisplayedFile()!;
 
   expect(await showFromDesktop(app, GIF, name)).toEqual(GIF);
 });
@@ -109,7 +109,7 @@ test('a reply without screenImage gives no image', async () => {
 
 test('a download is discarded when the screen changes meanwhile', async () => {
   const app = await startWithListing();
-  app.dependencies.fileStore.onWrite = () => app.relay.getDisplay(DEVICE_ID).showFile('sunset.png');
+  app.dependencies.fileStore.onWrite = () => getDisplay(app).showFile('sunset.png');
 
   expect(await showFromDesktop(app, createNoisePng())).toBeNull();
   expect(listLocalFiles(app)).toEqual([]);

@@ -1,7 +1,6 @@
 import {
   createLargeScene,
   createScene,
-  DEVICE_ID,
   listDeviceFiles,
   listLocalFiles,
   saveDesign,
@@ -9,13 +8,12 @@ import {
   setFreeStorage,
   startWithListing,
 } from '../../../../test/support/designs';
+import { DEVICE_ID, getDisplay, setDisplayOffline } from '../../../../test/support/display';
 import type { RuntimeHarness } from '../../../../test/support/startRuntime';
 import type { SendResult } from '../../../domain/designs/sendState';
+import { MAX_BACKOFF_MS } from '../../../services/relay/backoff';
 import { COMMAND_TIMEOUT_MS } from '../../../services/relay/commandTracker';
 
-const MAX_RECONNECT_DELAY_MS = 15_000;
-
-const getDisplay = (app: RuntimeHarness) => app.relay.getDisplay(DEVICE_ID);
 const getDisplayedName = (app: RuntimeHarness) => getDisplay(app).getDisplayedFile()?.name;
 const getSendState = (app: RuntimeHarness) =>
   app.runtime.designs.sender.store.getState().sends[DEVICE_ID];
@@ -122,7 +120,7 @@ describe('a disconnect during the upload', () => {
     const app = await startWithDesign();
     app.relay.setFaults({ dropAfterUploadChunks: 2 });
     await sendContent(app, 'design');
-    await app.advanceTime(MAX_RECONNECT_DELAY_MS);
+    await app.advanceTime(MAX_BACKOFF_MS);
     const renderScene = jest.spyOn(app.runtime.designs.renderer, 'renderScene');
 
     expect(await retrySend(app)).toMatchObject({ status: 'shown' });
@@ -258,8 +256,7 @@ describe('a send in flight', () => {
 
 test('an offline device receives nothing', async () => {
   const app = await startWithDesign();
-  getDisplay(app).setOnline(false);
-  await app.settle();
+  await setDisplayOffline(app);
 
   expect(await sendContent(app, 'design')).toMatchObject({
     failure: { failure: { reason: 'unavailable' } },

@@ -10,7 +10,7 @@ const sessions: EditorSession[] = [];
 
 afterEach(() => sessions.splice(0).forEach(session => session.dispose()));
 
-function load(
+function loadSource(
   { runtime }: RuntimeHarness,
   request: Partial<EditorRequest>,
   decision: DraftDecision = null,
@@ -27,7 +27,7 @@ async function openSession(
   request: Partial<EditorRequest> = {},
   decision?: DraftDecision,
 ): Promise<EditorSession> {
-  const { lease, result } = load(app, request, decision);
+  const { lease, result } = loadSource(app, request, decision);
   const loaded = await result;
   if (loaded.status !== 'loaded') {
     throw new Error(`Expected the status "loaded", received "${loaded.status}".`);
@@ -42,7 +42,7 @@ async function openSession(
   return session;
 }
 
-function rename(session: EditorSession, name: string): void {
+function renameDesign(session: EditorSession, name: string): void {
   session.dispatch({ type: 'rename', name });
 }
 
@@ -70,7 +70,7 @@ describe('saving', () => {
   it('leaves an edit made during the write unsaved', async () => {
     const app = await startRuntime();
     const session = await openSession(app);
-    app.dependencies.keyValueStore.onWrite = () => rename(session, 'Late');
+    app.dependencies.keyValueStore.onWrite = () => renameDesign(session, 'Late');
     await session.saveDesign();
 
     expect(selectHasUnsavedChanges(session.store.getState())).toBe(true);
@@ -79,7 +79,7 @@ describe('saving', () => {
   it('removes the draft', async () => {
     const app = await startRuntime();
     const session = await openSession(app);
-    rename(session, 'Lunch');
+    renameDesign(session, 'Lunch');
     await session.saveDesign();
 
     expect(await getDraftName(app)).toBeUndefined();
@@ -104,8 +104,8 @@ describe('the draft', () => {
   it('is flushed when the app goes to the background', async () => {
     const app = await startRuntime();
     const session = await openSession(app);
-    rename(session, 'First');
-    rename(session, 'Second');
+    renameDesign(session, 'First');
+    renameDesign(session, 'Second');
     app.dependencies.appStateMonitor.setForeground(false);
 
     expect(await getDraftName(app)).toBe('Second');
@@ -114,7 +114,7 @@ describe('the draft', () => {
   it('is removed when every change has been undone', async () => {
     const app = await startRuntime();
     const session = await openSession(app);
-    rename(session, 'First');
+    renameDesign(session, 'First');
     session.dispatch({ type: 'undo' });
     app.dependencies.appStateMonitor.setForeground(false);
 
@@ -126,9 +126,9 @@ describe('after a relaunch with a draft of a saved design', () => {
   async function relaunchWithDraft(): Promise<{ app: RuntimeHarness; designId: string }> {
     const app = await startRuntime();
     const session = await openSession(app);
-    rename(session, 'Saved');
+    renameDesign(session, 'Saved');
     const designId = (await session.saveDesign())!;
-    rename(session, 'Edited');
+    renameDesign(session, 'Edited');
     await app.setForeground(false);
     await app.relaunch();
     return { app, designId };
@@ -165,7 +165,7 @@ describe('after a relaunch with a draft of a saved design', () => {
     const { app } = await relaunchWithDraft();
     const { keyValueStore } = app.dependencies;
     jest.spyOn(keyValueStore, 'setMany').mockRejectedValue(new Error('The disk is full.'));
-    await load(app, {}, 'save').result;
+    await loadSource(app, {}, 'save').result;
 
     expect(await getDraftName(app)).toBe('Edited');
   });
@@ -174,5 +174,5 @@ describe('after a relaunch with a draft of a saved design', () => {
 it('reports a design that does not exist', async () => {
   const app = await startRuntime();
 
-  expect(await load(app, { designId: 'deleted' }).result).toEqual({ status: 'missing' });
+  expect(await loadSource(app, { designId: 'deleted' }).result).toEqual({ status: 'missing' });
 });

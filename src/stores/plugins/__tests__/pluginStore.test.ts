@@ -1,13 +1,11 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import fixture from '../../../../test/fixtures/storage/v1/pluginConfig.json';
-import { startRuntime } from '../../../../test/support/startRuntime';
+import { DEVICE_ID } from '../../../../test/support/display';
+import { type RuntimeHarness, startRuntime } from '../../../../test/support/startRuntime';
 
-const DEVICE_ID = TEST_DEVICE_IDS.normal;
 const STOCK_KEY = `${DEVICE_ID}/pluginConfig/stock`;
 
-type App = Awaited<ReturnType<typeof startRuntime>>;
-
-function readStoredSettings(app: App): unknown {
+function readStoredSettings(app: RuntimeHarness): unknown {
   const text = app.dependencies.keyValueStore.entries.get(STOCK_KEY);
   return text && JSON.parse(text).data.settings;
 }

@@ -1,4 +1,4 @@
-import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
+import { DEVICE_ID, getDisplay } from '../../../../test/support/display';
 import type { HarnessOptions } from '../../../../test/support/harness';
 import { startRuntime } from '../../../../test/support/startRuntime';
 import { MINUTE_MS } from '../../../domain/duration';
@@ -7,7 +7,6 @@ import { getTimerView } from '../../../domain/timer/timerView';
 import { selectTimer } from '../timerState';
 import type { TimerControl } from '../timerStore';
 
-export const DEVICE_ID = TEST_DEVICE_IDS.normal;
 /** Keeps the number of heartbeats in a test low. */
 const SHORT_PHASES = { workMin: 2, breakMin: 1, longBreakMin: 3 };
 
@@ -21,7 +20,7 @@ export async function startTimerHarness(options?: HarnessOptions) {
   return {
     app,
     notifier,
-    display: app.relay.getDisplay(DEVICE_ID),
+    display: getDisplay(app),
     getTimer,
     getView: () => getTimerView(getTimer(), clock.getTime()),
     getPayloads: () => app.relay.getPayloads('timerPhase'),

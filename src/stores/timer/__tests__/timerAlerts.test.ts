@@ -1,12 +1,8 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
+import { DEVICE_ID } from '../../../../test/support/display';
 import { MINUTE_MS } from '../../../domain/duration';
 import { selectAlertProblem } from '../timerAlerts';
-import {
-  DEVICE_ID,
-  startRunningTimer,
-  startTimerHarness,
-  type TimerHarness,
-} from './startTimerHarness';
+import { startRunningTimer, startTimerHarness, type TimerHarness } from './startTimerHarness';
 
 async function startThreeTimers(): Promise<TimerHarness> {
   const pairedDeviceIds = Object.values(TEST_DEVICE_IDS);

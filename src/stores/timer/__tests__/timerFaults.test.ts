@@ -1,10 +1,6 @@
+import { DEVICE_ID } from '../../../../test/support/display';
 import { COMMAND_TIMEOUT_MS } from '../../../services/relay/commandTracker';
-import {
-  DEVICE_ID,
-  startRunningTimer,
-  startTimerHarness,
-  type TimerHarness,
-} from './startTimerHarness';
+import { startRunningTimer, startTimerHarness, type TimerHarness } from './startTimerHarness';
 
 const FOREIGN_RUN = {
   runId: 'another-phone',
@@ -201,7 +197,7 @@ describe('the guard', () => {
     return { confirmStop: jest.fn(async () => answer), reportFailure: jest.fn() };
   }
 
-  it('passes without a question when no timer runs', async () => {
+  it('passes without a prompt when no timer runs', async () => {
     const { app } = await startTimerHarness();
 
     expect(await app.runtime.timer.guardChange(DEVICE_ID, createPrompts(false))).toBe(true);
@@ -215,7 +211,7 @@ describe('the guard', () => {
     expect([canProceed, timer.getView()?.phase]).toEqual([false, 'work']);
   });
 
-  it('shares one question between concurrent calls', async () => {
+  it('shares one prompt between concurrent calls', async () => {
     const { app } = await startRunningTimer();
     const prompts = createPrompts(true);
 
