@@ -1,13 +1,14 @@
 import { byteLength } from 'base64-js';
 import { noop } from 'es-toolkit/function';
 
+import type { Reductions } from '../domain/designs/cachedImage';
 import type { Scene } from '../domain/designs/design';
 import type { AppDependencies } from '../platform/appDependencies';
 import { type Compositor, createCompositor } from './compositing/compositor';
 import { loadLayers } from './compositing/layers';
 import { renderFirstFrame } from './compositing/renderFirstFrame';
 import { withResources } from './compositing/resources';
-import { encodeAnimation, type Reductions } from './gif/encodeAnimation';
+import { encodeAnimation } from './gif/encodeAnimation';
 import { getOutputKind, type OutputKind } from './outputKind';
 import { runTask, throwIfCancelled } from './task';
 import { createFontLoader } from './text/fonts';
@@ -15,7 +16,7 @@ import { rasterizeText, type TextRaster } from './text/rasterizeText';
 import type { TextAppearance } from './text/textLayout';
 import { writeBytes } from './writeBytes';
 
-export type { Reductions, TextAppearance, TextRaster };
+export type { TextAppearance, TextRaster };
 
 export { RENDERER_VERSION } from './rendererVersion';
 

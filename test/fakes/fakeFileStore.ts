@@ -30,7 +30,7 @@ export function createFakeFileStore(
   const temporaryFiles = new Map<string, Buffer>();
   let temporaryFileCount = 0;
 
-  function write(mutate: () => void): void {
+  function runWrite(mutate: () => void): void {
     if (store.failsWrites) {
       throw new Error('The file store is configured to fail writes.');
     }
@@ -56,14 +56,14 @@ export function createFakeFileStore(
       createHash('sha256').update(getContent(files, fileName)).digest('hex'),
     readFile: async fileName => getContent(files, fileName).toString('base64'),
     writeFile: async (fileName, base64) =>
-      write(() => files.set(fileName, Buffer.from(base64, 'base64'))),
+      runWrite(() => files.set(fileName, Buffer.from(base64, 'base64'))),
     appendFile: async (fileName, base64) =>
-      write(() => {
+      runWrite(() => {
         const content = files.get(fileName) ?? Buffer.alloc(0);
         files.set(fileName, Buffer.concat([content, Buffer.from(base64, 'base64')]));
       }),
     renameFile: async (sourceName, targetName) =>
-      write(() => {
+      runWrite(() => {
         const content = getContent(files, sourceName);
         files.delete(sourceName);
         files.set(targetName, content);

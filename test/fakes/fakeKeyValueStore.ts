@@ -12,7 +12,7 @@ export interface FakeKeyValueStore extends KeyValueStore {
 export function createFakeKeyValueStore(
   initialEntries: Iterable<readonly [string, string]> = [],
 ): FakeKeyValueStore {
-  function write(mutate: () => void): void {
+  function runWrite(mutate: () => void): void {
     if (store.failsWrites) {
       throw new Error('The key-value store is configured to fail writes.');
     }
@@ -29,8 +29,10 @@ export function createFakeKeyValueStore(
     getMany: async keys =>
       Object.fromEntries(keys.map(key => [key, store.entries.get(key) ?? null])),
     setMany: async entries =>
-      write(() => Object.entries(entries).forEach(([key, value]) => store.entries.set(key, value))),
-    removeMany: async keys => write(() => keys.forEach(key => store.entries.delete(key))),
+      runWrite(() =>
+        Object.entries(entries).forEach(([key, value]) => store.entries.set(key, value)),
+      ),
+    removeMany: async keys => runWrite(() => keys.forEach(key => store.entries.delete(key))),
   };
   return store;
 }

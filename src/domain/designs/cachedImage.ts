@@ -9,6 +9,7 @@ const cachedImageSchema = z.object({
   sizeBytes: byteCountSchema,
 });
 
+/** What the GIF encoder reduced to keep within the size and frame count limits. */
 const reductionsSchema = z.object({ colors: z.boolean(), frameRate: z.boolean() });
 
 /** One revision of a design, flattened for the display. */

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
-import type { Design, DesignElement, TextElement } from '../designs/design';
+import type { Design, DesignElement } from '../designs/design';
 
 /** The part of a design that the user edits. `elements` is ordered from back to front. */
 export type EditorDocument = Pick<Design, 'name' | 'background' | 'elements'>;
@@ -14,10 +14,6 @@ export function findElement(
   elementId: string | null,
 ): DesignElement | undefined {
   return elements.find(element => element.id === elementId);
-}
-
-export function getSingleLineText({ text }: TextElement): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** Numbers `z` in the order of `elements`. An element whose `z` is right keeps its identity. */

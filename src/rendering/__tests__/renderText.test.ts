@@ -26,7 +26,7 @@ function createRendererWith(assetReader: AssetReader) {
 const { renderPng } = setUpRenderer();
 const renderer = createRendererWith(createFakeAssetReader({ hasFallbackFonts: true }));
 
-async function rasterize(overrides: Partial<TextElement>, pixelRatio = 1): Promise<Bitmap> {
+async function rasterizeBitmap(overrides: Partial<TextElement>, pixelRatio = 1): Promise<Bitmap> {
   return decodePngUri((await renderer.rasterizeText(createTextElement(overrides), pixelRatio)).uri);
 }
 
@@ -46,7 +46,7 @@ function listBorderColors(bitmap: Bitmap) {
 
 describe('rasterizeText', () => {
   it('multiplies the pixels, but not the reported size, by the pixel ratio', async () => {
-    const { width, height } = await rasterize({});
+    const { width, height } = await rasterizeBitmap({});
 
     const raster = await renderer.rasterizeText(createTextElement(), 3);
 
@@ -55,20 +55,22 @@ describe('rasterizeText', () => {
   });
 
   it('limits the pixels of greatly enlarged text', async () => {
-    expect((await rasterize({}, 100)).width).toBe(2048);
+    expect((await rasterizeBitmap({}, 100)).width).toBe(2048);
   });
 
   it('wraps long text at the canvas width', async () => {
-    const line = await rasterize({ text: 'PLEASE' });
+    const line = await rasterizeBitmap({ text: 'PLEASE' });
 
-    const wrapped = await rasterize({ text: 'PLEASE PLEASE' });
+    const wrapped = await rasterizeBitmap({ text: 'PLEASE PLEASE' });
 
-    expect(wrapped).toEqual(await rasterize({ text: 'PLEASE\nPLEASE' }));
+    expect(wrapped).toEqual(await rasterizeBitmap({ text: 'PLEASE\nPLEASE' }));
     expect(wrapped.width).toBe(line.width);
   });
 
   it.each(['ÅÉÎ gjy', 'W'.repeat(12), 'مشغول جداً', '☕🎧'])('does not clip %s', async text => {
-    expect(listBorderColors(await rasterize({ text, fontSize: 72 }))).toEqual(new Set([null]));
+    expect(listBorderColors(await rasterizeBitmap({ text, fontSize: 72 }))).toEqual(
+      new Set([null]),
+    );
   });
 
   it.each([
@@ -78,11 +80,13 @@ describe('rasterizeText', () => {
     ['Hebrew', 'ע', 'ס'],
     ['emoji', '☕', '🎧'],
   ])('draws %s with real glyphs, not one replacement box', async (_, first, second) => {
-    expect(await rasterize({ text: first })).not.toEqual(await rasterize({ text: second }));
+    expect(await rasterizeBitmap({ text: first })).not.toEqual(
+      await rasterizeBitmap({ text: second }),
+    );
   });
 
   it('puts the final punctuation of right-to-left text on the left', async () => {
-    const bitmap = await rasterize({ text: 'ם.' });
+    const bitmap = await rasterizeBitmap({ text: 'ם.' });
 
     // The letter is tall, and the full stop is not.
     const { left, top } = findColorBounds(bitmap, WHITE)!;
@@ -93,14 +97,14 @@ describe('rasterizeText', () => {
   });
 
   it('gives empty text a transparent image', async () => {
-    expect((await rasterize({ text: '' })).data.every(value => value === 0)).toBe(true);
+    expect((await rasterizeBitmap({ text: '' })).data.every(value => value === 0)).toBe(true);
   });
 });
 
 describe('exported text', () => {
   it('has the pixels of the raster that the editor shows', async () => {
     const text = { text: 'IN A\nMEETING', x: 110, y: 90 };
-    const raster = await rasterize(text);
+    const raster = await rasterizeBitmap(text);
     const { left, top, right, bottom } = findColorBounds(raster, WHITE)!;
     const x = Math.round(text.x - raster.width / 2);
     const y = Math.round(text.y - raster.height / 2);

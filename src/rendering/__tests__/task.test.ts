@@ -6,14 +6,14 @@ describe('runTask', () => {
   it('lets other callbacks run during a long task', async () => {
     const clock = createFakeClock();
     const events: string[] = [];
-    function* work(): Task<void> {
+    function* createTask(): Task<void> {
       clock.advance(50);
       yield;
       events.push('task');
     }
     setTimeout(() => events.push('callback'), 0);
 
-    await runTask(work(), clock);
+    await runTask(createTask(), clock);
 
     expect(events).toEqual(['callback', 'task']);
   });
@@ -21,7 +21,7 @@ describe('runTask', () => {
   it('runs the finally blocks of a cancelled task', async () => {
     const controller = new AbortController();
     const cleanUp = jest.fn();
-    function* work(): Task<void> {
+    function* createTask(): Task<void> {
       try {
         controller.abort();
         yield;
@@ -30,7 +30,7 @@ describe('runTask', () => {
       }
     }
 
-    const result = runTask(work(), createFakeClock(), controller.signal);
+    const result = runTask(createTask(), createFakeClock(), controller.signal);
 
     await expect(result).rejects.toThrow(RenderCancelledError);
     expect(cleanUp).toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import { colord } from 'colord';
 import { noop } from 'es-toolkit/function';
 
+import type { Reductions } from '../../domain/designs/cachedImage';
 import type { Task } from '../task';
 import { createTimeline } from '../timeline';
 import { buildPalette } from './buildPalette';
@@ -17,12 +18,6 @@ export interface Animation {
   flatColors: string[];
   /** Returns a new array of the opaque RGBA pixels of the screen at `timeMs`. */
   renderPixels(timeMs: number): Task<Int32Array>;
-}
-
-/** What was given up to keep within the size and frame count limits. */
-export interface Reductions {
-  colors: boolean;
-  frameRate: boolean;
 }
 
 /** The share of the progress for sampling, and of the remaining progress for each attempt. */

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { useOpenSettings } from '../../components/useOpenSettings';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CameraProblem } from './useCamera';
 

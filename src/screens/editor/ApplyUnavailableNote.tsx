@@ -24,7 +24,7 @@ const TITLE_KEYS = {
   offline: 'commands:offline.title',
 } as const;
 
-/** Says why Apply is disabled. The full banner of the other screens would crowd out the canvas. */
+/** Says why Apply is disabled. The full banner of the other screens is too tall beside the canvas. */
 export function ApplyUnavailableNote({ availability }: ApplyUnavailableNoteProps): ReactElement {
   const { t } = useTranslation(['editor', 'commands']);
   const tone = isOffline(availability) ? 'amber' : 'blue';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
-import { useOpenSettings } from '../../components/useOpenSettings';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { selectAlertProblem } from '../../stores/timer/timerAlerts';
 

@@ -1,27 +1,10 @@
-import { noop } from 'es-toolkit/function';
-import { v4 as createUuid } from 'uuid';
-
 import type { CachedImage } from '../../domain/designs/cachedImage';
 import { getFileExtension, type FileContent } from '../../domain/designs/deviceFileName';
 import type { FileStore } from '../../platform/fileStore';
-import { TEMPORARY_FILE_PREFIX } from '../images/sourceFiles';
 
 export const CACHE_FILE_PREFIX = 'cache-';
 
 const HASH_LENGTH = 32;
-
-/** Passes `operation` an unused file name, and deletes whatever it leaves under that name. */
-export async function withTemporaryFile<Result>(
-  fileStore: FileStore,
-  operation: (temporaryName: string) => Promise<Result>,
-): Promise<Result> {
-  const temporaryName = `${TEMPORARY_FILE_PREFIX}${createUuid()}`;
-  try {
-    return await operation(temporaryName);
-  } finally {
-    await fileStore.deleteFile(temporaryName).catch(noop);
-  }
-}
 
 /** Names a complete file by its content, so that a URI never shows a stale decoded image. */
 export async function moveToCache(

@@ -5,7 +5,8 @@ import type { ReplyData } from '../../contracts/commands';
 import type { Download } from '../../domain/designs/cachedImage';
 import type { FileStore } from '../../platform/fileStore';
 import type { SendCommand } from '../relay/relayClient';
-import { moveToCache, withTemporaryFile } from './cacheFiles';
+import { withTemporaryFile } from '../temporaryFiles';
+import { moveToCache } from './cacheFiles';
 import { inspectImageHeader } from './imageHeader';
 import { hashText } from './revision';
 

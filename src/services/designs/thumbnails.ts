@@ -5,7 +5,7 @@ import type { Design, Scene } from '../../domain/designs/design';
 import type { AppDependencies } from '../../platform/appDependencies';
 import type { Renderer } from '../../rendering/renderer';
 import { runExclusively } from '../runExclusively';
-import { withTemporaryFile } from './cacheFiles';
+import { withTemporaryFile } from '../temporaryFiles';
 import type { FileCollector } from './fileCollector';
 
 export const THUMBNAIL_FILE_PREFIX = 'thumbnail-';

@@ -1,21 +1,17 @@
-import { noop } from 'es-toolkit/function';
-import { v4 as createUuid } from 'uuid';
-
 import type { FileStore } from '../../platform/fileStore';
+import { withTemporaryFile } from '../temporaryFiles';
 
-export const SOURCE_FILE_PREFIX = 'source-';
-export const TEMPORARY_FILE_PREFIX = 'temporary-';
+const SOURCE_FILE_PREFIX = 'source-';
 
 const HASH_LENGTH = 32;
 
 /** Stores an image atomically under a name derived from its content, and returns that name. */
-export async function storeSourceFile(
+export function storeSourceFile(
   fileStore: FileStore,
   base64: string,
   extension: 'png' | 'gif',
 ): Promise<string> {
-  const temporaryName = `${TEMPORARY_FILE_PREFIX}${createUuid()}`;
-  try {
+  return withTemporaryFile(fileStore, async temporaryName => {
     await fileStore.writeFile(temporaryName, base64);
     const hash = await fileStore.getHash(temporaryName);
     const fileName = `${SOURCE_FILE_PREFIX}${hash.slice(0, HASH_LENGTH)}.${extension}`;
@@ -24,7 +20,5 @@ export async function storeSourceFile(
       await fileStore.renameFile(temporaryName, fileName);
     }
     return fileName;
-  } finally {
-    await fileStore.deleteFile(temporaryName).catch(noop);
-  }
+  });
 }

@@ -67,7 +67,7 @@ export function createDebouncedControl<Value>(
     });
   }
 
-  const sendDebounced = debounce((value: Value) => void sendLatest(value), DEBOUNCE_MS);
+  const sendDebounced = debounce(sendLatest, DEBOUNCE_MS);
 
   function sendValue(value: Value): Promise<CommandResult> {
     sendDebounced.cancel();

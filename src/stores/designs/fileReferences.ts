@@ -7,8 +7,8 @@ import {
   getImageThumbnail,
   THUMBNAIL_FILE_PREFIX,
 } from '../../services/designs/thumbnails';
-import { TEMPORARY_FILE_PREFIX } from '../../services/images/sourceFiles';
 import { parseRecordKey } from '../../services/storage/recordType';
+import { TEMPORARY_FILE_PREFIX } from '../../services/temporaryFiles';
 import type { AppCore } from '../core/appCore';
 import { deviceRecordType } from '../core/deviceRecords';
 import type { DesignLists } from './designLists';

@@ -1,13 +1,10 @@
 import { noop } from 'es-toolkit/function';
 
 import { limitCache, type CacheLimits, type Output } from '../../domain/designs/cachedImage';
-import {
-  isCachedFileIntact,
-  moveToCache,
-  withTemporaryFile,
-} from '../../services/designs/cacheFiles';
+import { isCachedFileIntact, moveToCache } from '../../services/designs/cacheFiles';
 import type { Content } from '../../services/designs/templateContent';
 import type { Renderer, RenderOptions } from '../../rendering/renderer';
+import { withTemporaryFile } from '../../services/temporaryFiles';
 import type { AppCore } from '../core/appCore';
 import type { StoredLists } from './storedLists';
 

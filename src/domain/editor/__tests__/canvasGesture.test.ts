@@ -16,7 +16,7 @@ type TouchStep = [phase: 'down' | 'move' | 'up', pointerId: number, x: number, y
 
 const TOUCH_SIZE = 44;
 
-function touch(
+function applyTouches(
   boxes: ElementBox[],
   selectedElementId: string | null,
   ...steps: TouchStep[]
@@ -32,13 +32,13 @@ function touch(
   }, IDLE_GESTURE);
 }
 
-function move(...args: Parameters<typeof touch>): ElementBox | null {
-  return getMovedBox(touch(...args));
+function moveBox(...args: Parameters<typeof applyTouches>): ElementBox | null {
+  return getMovedBox(applyTouches(...args));
 }
 
 describe('one finger', () => {
   it('moves the element by exactly the distance dragged', () => {
-    const box = move(
+    const box = moveBox(
       [createBox('a')],
       null,
       ['down', 0, 110, 130],
@@ -50,24 +50,28 @@ describe('one finger', () => {
 
   it('is a tap when it slips only slightly', () => {
     expect(
-      touch([createBox('a')], null, ['down', 0, 110, 130], ['move', 0, 113, 132]).tapPoint,
+      applyTouches([createBox('a')], null, ['down', 0, 110, 130], ['move', 0, 113, 132]).tapPoint,
     ).not.toBeNull();
   });
 
   it('moves nothing when it starts beside every element', () => {
-    expect(move([createBox('a')], 'a', ['down', 0, 10, 10], ['move', 0, 120, 140])).toBeNull();
+    expect(moveBox([createBox('a')], 'a', ['down', 0, 10, 10], ['move', 0, 120, 140])).toBeNull();
   });
 
   it('follows the outline of a rotated element', () => {
     expect(
-      move([createBox('a', { rotation: 90 })], null, ['down', 0, 120, 185], ['move', 0, 150, 185])
-        ?.id,
+      moveBox(
+        [createBox('a', { rotation: 90 })],
+        null,
+        ['down', 0, 120, 185],
+        ['move', 0, 150, 185],
+      )?.id,
     ).toBe('a');
   });
 
   it('reaches a tiny element through a full-size touch target', () => {
     expect(
-      move(
+      moveBox(
         [createBox('a', { width: 4, height: 4 })],
         null,
         ['down', 0, 140, 160],
@@ -78,31 +82,31 @@ describe('one finger', () => {
 
   it('drags the selected element from under a larger one', () => {
     const boxes = [createBox('small'), createBox('large', { scale: 2 })];
-    expect(move(boxes, 'small', ['down', 0, 120, 140], ['move', 0, 150, 140])?.id).toBe('small');
+    expect(moveBox(boxes, 'small', ['down', 0, 120, 140], ['move', 0, 150, 140])?.id).toBe('small');
   });
 
   it('drags a small element that lies on the selected one', () => {
     const boxes = [createBox('large', { scale: 2 }), createBox('small')];
-    expect(move(boxes, 'large', ['down', 0, 120, 140], ['move', 0, 150, 140])?.id).toBe('small');
+    expect(moveBox(boxes, 'large', ['down', 0, 120, 140], ['move', 0, 150, 140])?.id).toBe('small');
   });
 });
 
 describe('the handle', () => {
   it('scales and rotates about the centre', () => {
-    const box = move([createBox('a')], 'a', ['down', 0, 170, 170], ['move', 0, 60, 240]);
+    const box = moveBox([createBox('a')], 'a', ['down', 0, 170, 170], ['move', 0, 60, 240]);
     expect(box).toMatchObject({ x: 120, y: 140, scale: expect.closeTo(2), rotation: 90 });
   });
 
   it('stays on the canvas when the corner is outside it', () => {
-    expect(touch([createBox('a', { scale: 8 })], 'a', ['down', 0, 238, 278]).target?.isHandle).toBe(
-      true,
-    );
+    expect(
+      applyTouches([createBox('a', { scale: 8 })], 'a', ['down', 0, 238, 278]).target?.isHandle,
+    ).toBe(true);
   });
 });
 
 describe('two fingers', () => {
   it('move, scale and rotate together', () => {
-    const box = move(
+    const box = moveBox(
       [createBox('a')],
       null,
       ['down', 0, 100, 140],
@@ -120,7 +124,7 @@ describe('two fingers', () => {
 
   it('scale a small element when the second lands outside it', () => {
     const boxes = [createBox('photo', { scale: 5 }), createBox('small', { width: 10, height: 10 })];
-    const box = move(
+    const box = moveBox(
       boxes,
       null,
       ['down', 0, 120, 140],
@@ -132,8 +136,13 @@ describe('two fingers', () => {
 
   it('scale the selection when neither touches an element', () => {
     expect(
-      move([createBox('a')], 'a', ['down', 0, 100, 20], ['down', 1, 140, 20], ['move', 1, 180, 20])
-        ?.scale,
+      moveBox(
+        [createBox('a')],
+        'a',
+        ['down', 0, 100, 20],
+        ['down', 1, 140, 20],
+        ['move', 1, 180, 20],
+      )?.scale,
     ).toBe(2);
   });
 
@@ -143,14 +152,14 @@ describe('two fingers', () => {
   ])('around a caption on a photo, with %s selected, scale the %s', (selectedId, expectedId) => {
     const boxes = [createBox('photo', { scale: 5 }), createBox('caption')];
     expect(
-      move(boxes, selectedId, ['down', 0, 120, 60], ['down', 1, 120, 220], ['move', 1, 120, 250])
+      moveBox(boxes, selectedId, ['down', 0, 120, 60], ['down', 1, 120, 220], ['move', 1, 120, 250])
         ?.id,
     ).toBe(expectedId);
   });
 
   it('keep the element that is already moving', () => {
     const boxes = [createBox('a'), createBox('b', { y: 240 })];
-    const box = move(
+    const box = moveBox(
       boxes,
       null,
       ['down', 0, 120, 140],
@@ -162,7 +171,7 @@ describe('two fingers', () => {
   });
 
   it('do not make the element jump when the first one lifts', () => {
-    const box = move(
+    const box = moveBox(
       [createBox('a')],
       null,
       ['down', 0, 120, 140],
@@ -179,18 +188,18 @@ describe('snapping', () => {
   const offCenter = [createBox('a', { x: 60, y: 60 })];
 
   it('pulls an element onto a nearby centre line', () => {
-    expect(move(offCenter, null, ['down', 0, 60, 60], ['move', 0, 117, 60])?.x).toBe(120);
+    expect(moveBox(offCenter, null, ['down', 0, 60, 60], ['move', 0, 117, 60])?.x).toBe(120);
   });
 
-  it('lets go once the finger has moved on', () => {
+  it('releases the snap once the finger has moved past it', () => {
     expect(
-      move(offCenter, null, ['down', 0, 60, 60], ['move', 0, 117, 60], ['move', 0, 126, 60])?.x,
+      moveBox(offCenter, null, ['down', 0, 60, 60], ['move', 0, 117, 60], ['move', 0, 126, 60])?.x,
     ).toBe(126);
   });
 
-  it('leaves a slight tilt alone during a drag', () => {
+  it('keeps a small rotation during a drag', () => {
     expect(
-      move([createBox('a', { rotation: 2 })], null, ['down', 0, 120, 140], ['move', 0, 60, 60])
+      moveBox([createBox('a', { rotation: 2 })], null, ['down', 0, 120, 140], ['move', 0, 60, 60])
         ?.rotation,
     ).toBe(2);
   });
@@ -214,7 +223,7 @@ it('keeps the element on the canvas and within the scale limits under any touche
   );
   fc.assert(
     fc.property(fc.array(step, { maxLength: 40, size: 'max' }), steps => {
-      const box = move([createBox('a')], 'a', ['down', 0, 120, 140], ...steps) ?? createBox('a');
+      const box = moveBox([createBox('a')], 'a', ['down', 0, 120, 140], ...steps) ?? createBox('a');
       const isOnCanvas = box.x > 0 && box.x < 240 && box.y > 0 && box.y < 280;
       return (
         isOnCanvas &&

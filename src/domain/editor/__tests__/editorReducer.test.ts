@@ -7,12 +7,12 @@ import { createImage, createText } from './fixtures';
 
 const FAMILY_EMOJI = '👨‍👩‍👧';
 
-function edit(elements: DesignElement[], ...actions: EditorAction[]): EditHistory {
+function applyActions(elements: DesignElement[], ...actions: EditorAction[]): EditHistory {
   const document = createDocument({ ...createBlankScene(), name: 'Design', elements });
   return actions.reduce(reduceEditorAction, createHistory(document));
 }
 
-function type(text: string, elementId = 'a'): EditorAction {
+function createTypingAction(text: string, elementId = 'a'): EditorAction {
   return { type: 'editText', elementId, changes: { text } };
 }
 
@@ -22,24 +22,40 @@ function getIds({ document }: EditHistory): string[] {
 
 describe('undo', () => {
   it('reverts a run of typing in one step', () => {
-    const history = edit([createText('a')], type('B'), type('Bu'), type('Busy'), { type: 'undo' });
+    const history = applyActions(
+      [createText('a')],
+      createTypingAction('B'),
+      createTypingAction('Bu'),
+      createTypingAction('Busy'),
+      { type: 'undo' },
+    );
     expect(history.document.elements[0]).toMatchObject({ text: 'a' });
   });
 
   it('starts a new step when typing resumes after the field was left', () => {
-    const history = edit([createText('a')], type('Busy'), { type: 'endEditGroup' }, type('Busy!'), {
-      type: 'undo',
-    });
+    const history = applyActions(
+      [createText('a')],
+      createTypingAction('Busy'),
+      { type: 'endEditGroup' },
+      createTypingAction('Busy!'),
+      {
+        type: 'undo',
+      },
+    );
     expect(history.document.elements[0]).toMatchObject({ text: 'Busy' });
   });
 
   it('keeps typing in two elements apart', () => {
-    const history = edit([createText('a'), createText('b')], type('One'), type('Two', 'b'));
+    const history = applyActions(
+      [createText('a'), createText('b')],
+      createTypingAction('One'),
+      createTypingAction('Two', 'b'),
+    );
     expect(history.undoStack).toHaveLength(2);
   });
 
   it('selects a deleted element again', () => {
-    const history = edit(
+    const history = applyActions(
       [],
       { type: 'add', element: createText('a') },
       { type: 'delete', elementId: 'a' },
@@ -51,14 +67,19 @@ describe('undo', () => {
   it('records no step for a gesture that ends where it began', () => {
     const element = createText('a');
     expect(
-      edit([element], { type: 'place', elementId: 'a', placement: element }).undoStack,
+      applyActions([element], { type: 'place', elementId: 'a', placement: element }).undoStack,
     ).toEqual([]);
   });
 
   it('forgets the redo steps after a new edit', () => {
-    expect(edit([createText('a')], type('One'), { type: 'undo' }, type('Two')).redoStack).toEqual(
-      [],
-    );
+    expect(
+      applyActions(
+        [createText('a')],
+        createTypingAction('One'),
+        { type: 'undo' },
+        createTypingAction('Two'),
+      ).redoStack,
+    ).toEqual([]);
   });
 
   it('keeps a bounded number of steps', () => {
@@ -66,7 +87,7 @@ describe('undo', () => {
       { length: MAX_UNDO_STEP_COUNT + 5 },
       (_, index): EditorAction => ({ type: 'rename', name: `Name ${index}` }),
     );
-    expect(edit([], ...renames).undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
+    expect(applyActions([], ...renames).undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
   });
 });
 
@@ -75,13 +96,13 @@ describe('elements', () => {
     const elements = Array.from({ length: MAX_ELEMENT_COUNT }, (_, z) =>
       createText(`e${z}`, { z }),
     );
-    expect(getIds(edit(elements, { type: 'add', element: createText('extra') }))).not.toContain(
-      'extra',
-    );
+    expect(
+      getIds(applyActions(elements, { type: 'add', element: createText('extra') })),
+    ).not.toContain('extra');
   });
 
   it('offsets a duplicate from an original in the corner', () => {
-    const history = edit([createText('a', { x: 232, y: 272 })], {
+    const history = applyActions([createText('a', { x: 232, y: 272 })], {
       type: 'duplicate',
       elementId: 'a',
       newElementId: 'copy',
@@ -91,7 +112,7 @@ describe('elements', () => {
 
   it('swaps an element with the one in front of it', () => {
     const elements = ['a', 'b', 'c'].map((id, z) => createText(id, { z }));
-    expect(getIds(edit(elements, { type: 'reorder', elementId: 'a', offset: 1 }))).toEqual([
+    expect(getIds(applyActions(elements, { type: 'reorder', elementId: 'a', offset: 1 }))).toEqual([
       'b',
       'a',
       'c',
@@ -99,27 +120,36 @@ describe('elements', () => {
   });
 
   it('orders the elements of a stored design by z', () => {
-    expect(getIds(edit([createText('a', { z: 7 }), createText('b', { z: 2 })]))).toEqual([
+    expect(getIds(applyActions([createText('a', { z: 7 }), createText('b', { z: 2 })]))).toEqual([
       'b',
       'a',
     ]);
   });
 
   it('keeps blank text while it is selected', () => {
-    expect(getIds(edit([], { type: 'add', element: createText('a') }, type(' \n')))).toEqual(['a']);
+    expect(
+      getIds(
+        applyActions([], { type: 'add', element: createText('a') }, createTypingAction(' \n')),
+      ),
+    ).toEqual(['a']);
   });
 
   it('removes blank text when it is deselected', () => {
-    const history = edit([], { type: 'add', element: createText('a') }, type(' \n'), {
-      type: 'select',
-      elementId: null,
-    });
+    const history = applyActions(
+      [],
+      { type: 'add', element: createText('a') },
+      createTypingAction(' \n'),
+      {
+        type: 'select',
+        elementId: null,
+      },
+    );
     expect(getIds(history)).toEqual([]);
   });
 
   it('lets the corner of an enlarged image reach the corner of the canvas', () => {
     const placement = { x: -120, y: -80, scale: 3, rotation: 0 };
-    const history = edit([createImage('a', { height: 240 })], {
+    const history = applyActions([createImage('a', { height: 240 })], {
       type: 'place',
       elementId: 'a',
       placement,
@@ -128,7 +158,7 @@ describe('elements', () => {
   });
 
   it('straightens a tilted element with the rotate buttons', () => {
-    const history = edit([createText('a', { rotation: 17 })], {
+    const history = applyActions([createText('a', { rotation: 17 })], {
       type: 'adjust',
       elementId: 'a',
       adjustment: 'rotateLeft',
@@ -139,17 +169,17 @@ describe('elements', () => {
 
 describe('length limits', () => {
   it('cuts a name after 40 whole characters', () => {
-    expect(edit([], { type: 'rename', name: FAMILY_EMOJI.repeat(41) }).document.name).toBe(
+    expect(applyActions([], { type: 'rename', name: FAMILY_EMOJI.repeat(41) }).document.name).toBe(
       FAMILY_EMOJI.repeat(40),
     );
   });
 
   it('ignores a blank name', () => {
-    expect(edit([], { type: 'rename', name: '  ' }).document.name).toBe('Design');
+    expect(applyActions([], { type: 'rename', name: '  ' }).document.name).toBe('Design');
   });
 
   it('cuts text after 200 whole characters', () => {
-    const history = edit([createText('a')], type(FAMILY_EMOJI.repeat(201)));
+    const history = applyActions([createText('a')], createTypingAction(FAMILY_EMOJI.repeat(201)));
     expect(history.document.elements[0]).toMatchObject({ text: FAMILY_EMOJI.repeat(200) });
   });
 });

@@ -26,7 +26,7 @@ function createNoise(seed: number, colorCount: number): Int32Array {
   return createFrame(() => (random(colorCount) * 0x9e3779) & 0xffffff);
 }
 
-async function encode(frames: Int32Array[], flatColors: string[] = []) {
+async function encodePixels(frames: Int32Array[], flatColors: string[] = []) {
   const fractions: number[] = [];
   const task = encodeAnimation(
     {
@@ -43,7 +43,7 @@ async function encode(frames: Int32Array[], flatColors: string[] = []) {
 }
 
 async function expectLossless(frames: Int32Array[]) {
-  const decodedFrames = decodeGif((await encode(frames)).bytes).frames;
+  const decodedFrames = decodeGif((await encodePixels(frames)).bytes).frames;
   const matches = frames.map((frame, index) =>
     Buffer.from(frame.buffer).equals(decodedFrames[index]!.data),
   );
@@ -80,7 +80,10 @@ describe('with at most 255 colours', () => {
   it('stores only the changed rectangle of a frame', async () => {
     const isInside = (x: number, y: number) => x >= 30 && x < 50 && y >= 260 && y < 270;
 
-    const { reader } = await encode([createFrame(() => 0), createFrame((x, y) => +isInside(x, y))]);
+    const { reader } = await encodePixels([
+      createFrame(() => 0),
+      createFrame((x, y) => +isInside(x, y)),
+    ]);
 
     expect(reader.frameInfo(1)).toMatchObject({ x: 30, y: 260, width: 20, height: 10 });
   });
@@ -92,7 +95,7 @@ describe('with more colours', () => {
   it('keeps a requested colour exact even in one pixel', async () => {
     const frame = createFrame((x, y) => (x + y === 1 ? 0x030201 : getGradientColor(x, y)));
 
-    const { frames } = decodeGif((await encode([frame], ['#010203'])).bytes);
+    const { frames } = decodeGif((await encodePixels([frame], ['#010203'])).bytes);
 
     expect(getPixelColor(frames[0]!, 1, 0)).toBe('#010203');
   });
@@ -100,7 +103,7 @@ describe('with more colours', () => {
   it('keeps the colour of a large flat area exact', async () => {
     const frame = createFrame((x, y) => (y < 10 ? 0x816263 : getGradientColor(x, y)));
 
-    const { frames } = decodeGif((await encode([frame])).bytes);
+    const { frames } = decodeGif((await encodePixels([frame])).bytes);
 
     expect(getPixelColor(frames[0]!, 5, 5)).toBe('#636281');
   });
@@ -108,7 +111,7 @@ describe('with more colours', () => {
   it('keeps two almost equal flat colours apart', async () => {
     const frame = createFrame((x, y) => (y < 20 ? 0xf8f8f8 + 3 * (y & 1) : getGradientColor(x, y)));
 
-    const { frames } = decodeGif((await encode([frame])).bytes);
+    const { frames } = decodeGif((await encodePixels([frame])).bytes);
 
     expect([0, 1].map(y => getPixelColor(frames[0]!, 5, y))).toEqual(['#F8F8F8', '#FBF8F8']);
   });
@@ -119,7 +122,7 @@ describe('with more colours', () => {
       createFrame((x, y) => getGradientColor(x, y) >> 8),
     ];
 
-    const decodedFrames = decodeGif((await encode(frames)).bytes).frames;
+    const decodedFrames = decodeGif((await encodePixels(frames)).bytes).frames;
 
     const maxErrors = frames.map((frame, index) =>
       new Uint8Array(frame.buffer).reduce(
@@ -135,7 +138,7 @@ describe('with more colours', () => {
 describe('over 2 MB', () => {
   const noiseFrames = range(4).map(seed => createNoise(seed, 255));
   const encodeNoise = (frameCount: number) =>
-    encode(range(frameCount).map(index => noiseFrames[index % noiseFrames.length]!));
+    encodePixels(range(frameCount).map(index => noiseFrames[index % noiseFrames.length]!));
 
   it('reduces the colours first', async () => {
     const { bytes, reductions, reader } = await encodeNoise(28);
@@ -146,7 +149,7 @@ describe('over 2 MB', () => {
   });
 
   describe('even with fewer colours', () => {
-    let result: Awaited<ReturnType<typeof encode>>;
+    let result: Awaited<ReturnType<typeof encodePixels>>;
 
     beforeAll(async () => {
       result = await encodeNoise(100);

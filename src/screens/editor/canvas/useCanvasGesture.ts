@@ -31,7 +31,7 @@ interface CanvasGestureBinding {
 /**
  * One recogniser covers the whole stage, so a second finger counts wherever it lands. It reads the
  * fingers itself: separate pinch and rotation recognisers do not restart when a finger returns.
- * Frames are handled on the UI thread; React hears only of the start and the end.
+ * Frames are handled on the UI thread; only the start and the end reach React.
  */
 export function useCanvasGesture(
   session: EditorSession,

@@ -5,7 +5,7 @@ import { MAX_ELEMENT_COUNT } from '../../../domain/designs/design';
 import { canAddElement } from '../../../domain/editor/editorReducer';
 import type { EditorSession } from '../../../stores/editor/editorSession';
 
-/** The returned function runs `addElement` if the design has room, and otherwise explains why not. */
+/** The returned function runs `addElement` below the element limit, and otherwise shows an error. */
 export function useElementLimit(session: EditorSession): (addElement: () => void) => void {
   const { t } = useTranslation('editor');
   const { showError } = useToast();

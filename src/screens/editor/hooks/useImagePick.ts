@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../../../components/dialogs/useDialogs';
-import { useOpenSettings } from '../../../components/useOpenSettings';
+import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { useFormatBytes } from '../../../hooks/useFormatBytes';
 import type { ImageUsage } from '../../../services/images/importResult';
 import type { EditorSession, PickFailure } from '../../../stores/editor/editorSession';

@@ -7,8 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import type { DesignElement } from '../../../domain/designs/design';
-import { getSingleLineText } from '../../../domain/editor/editorDocument';
-import { truncateText } from '../../../domain/text';
+import { collapseWhitespace, ellipsizeText } from '../../../domain/text';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme/metrics';
 import { useElementName } from '../hooks/useElementName';
@@ -34,12 +33,11 @@ export function LayerRow({
   const { t } = useTranslation('editor');
   const isLargeText = useIsLargeText();
   const name = useElementName(element);
-  const title = (element.kind === 'text' && getSingleLineText(element)) || name;
-  const shortTitle = truncateText(title, MAX_TITLE_LENGTH);
+  const title = (element.kind === 'text' && collapseWhitespace(element.text)) || name;
 
   return (
     <Row
-      title={shortTitle === title ? title : `${shortTitle}…`}
+      title={ellipsizeText(title, MAX_TITLE_LENGTH)}
       titleTone={isSelected ? 'blue' : 'default'}
       subtitle={isSelected ? t('layers.selected') : undefined}
       label={t('layers.select', { name })}

@@ -23,7 +23,7 @@ const GIF = createAnimatedGif([RED, BLUE, RED], { width: 30, height: 20 });
 const PNG = createPng({ width: 30, height: 20, getColor: x => (x < 15 ? null : RED) });
 const DAMAGED = { status: 'rejected', reason: 'damaged' };
 
-function setUp(fileStore = createFakeFileStore()) {
+function setUpImport(fileStore = createFakeFileStore()) {
   const imageResizer = createFakeImageResizer(fileStore);
   const dependencies = { fileStore, imageResizer, clock: createFakeClock() };
   return {
@@ -37,25 +37,29 @@ function setUp(fileStore = createFakeFileStore()) {
 
 describe('a still image', () => {
   it('is identified by its signature, not by its extension', async () => {
-    const result = await setUp().importBytes(createJpeg({ width: 30, height: 20, color: RED }));
+    const result = await setUpImport().importBytes(
+      createJpeg({ width: 30, height: 20, color: RED }),
+    );
 
     expect(result).toMatchObject({ kind: 'image', fileName: expect.stringMatching(/\.png$/) });
   });
 
   it('is reduced to fit the canvas', async () => {
-    const result = await setUp().importBytes(createPng({ width: 480, height: 40, color: RED }));
+    const result = await setUpImport().importBytes(
+      createPng({ width: 480, height: 40, color: RED }),
+    );
 
     expect(result).toMatchObject({ width: 240, height: 20 });
   });
 
   it('is not enlarged', async () => {
-    const result = await setUp().importBytes(createPng({ width: 1, height: 1, color: RED }));
+    const result = await setUpImport().importBytes(createPng({ width: 1, height: 1, color: RED }));
 
     expect(result).toMatchObject({ width: 1, height: 1 });
   });
 
   it('keeps its transparency', async () => {
-    const { importBytes, getStoredFile } = setUp();
+    const { importBytes, getStoredFile } = setUpImport();
 
     await importBytes(PNG);
 
@@ -63,7 +67,7 @@ describe('a still image', () => {
   });
 
   it('is cropped to its centre as a background', async () => {
-    const { importBytes, getStoredFile } = setUp();
+    const { importBytes, getStoredFile } = setUpImport();
     const getColor = (x: number) => (x >= 80 && x < 320 ? BLUE : RED);
 
     await importBytes(createPng({ width: 400, height: 280, getColor }), 'background');
@@ -76,7 +80,7 @@ describe('a still image', () => {
 
 describe('a GIF', () => {
   it('keeps its bytes', async () => {
-    const { importBytes, getStoredFile } = setUp();
+    const { importBytes, getStoredFile } = setUpImport();
 
     expect(await importBytes(GIF)).toMatchObject({ kind: 'gif', width: 30, height: 20 });
     expect(getStoredFile()).toEqual(GIF);
@@ -99,11 +103,11 @@ describe('a GIF', () => {
         }),
     ],
   ])('%s is accepted', async (_, createFile) => {
-    expect(await setUp().importBytes(createFile())).toMatchObject({ status: 'imported' });
+    expect(await setUpImport().importBytes(createFile())).toMatchObject({ status: 'imported' });
   });
 
   it('one byte over 2 MB is rejected with its size', async () => {
-    expect(await setUp().importBytes(padGif(GIF, 2_097_153))).toEqual({
+    expect(await setUpImport().importBytes(padGif(GIF, 2_097_153))).toEqual({
       status: 'rejected',
       reason: 'fileTooLarge',
       sizeBytes: 2_097_153,
@@ -114,7 +118,7 @@ describe('a GIF', () => {
   it('of 101 frames is rejected with its frame count', async () => {
     const gif = createAnimatedGif(Array(101).fill(RED), { width: 2, height: 2 });
 
-    expect(await setUp().importBytes(gif)).toEqual({
+    expect(await setUpImport().importBytes(gif)).toEqual({
       status: 'rejected',
       reason: 'tooManyFrames',
       frameCount: 101,
@@ -123,22 +127,22 @@ describe('a GIF', () => {
   });
 
   it('2049 pixels high is rejected with its dimensions', async () => {
-    expect(await setUp().importBytes(createAnimatedGif([RED], { width: 1, height: 2049 }))).toEqual(
-      {
-        status: 'rejected',
-        reason: 'dimensionsTooLarge',
-        width: 1,
-        height: 2049,
-        maxSideLength: 2048,
-      },
-    );
+    expect(
+      await setUpImport().importBytes(createAnimatedGif([RED], { width: 1, height: 2049 })),
+    ).toEqual({
+      status: 'rejected',
+      reason: 'dimensionsTooLarge',
+      width: 1,
+      height: 2049,
+      maxSideLength: 2048,
+    });
   });
 
   it('whose frame is larger than its header states is rejected', async () => {
     const gif = createAnimatedGif([RED], { width: 3000, height: 1 });
     gif.writeUInt16LE(1, 6);
 
-    expect(await setUp().importBytes(gif)).toMatchObject({ reason: 'dimensionsTooLarge' });
+    expect(await setUpImport().importBytes(gif)).toMatchObject({ reason: 'dimensionsTooLarge' });
   });
 
   it.each([0, 1, 2])('with corrupt pixel data in frame %d is rejected', async frameIndex => {
@@ -148,7 +152,7 @@ describe('a GIF', () => {
     const dataOffset = gif.indexOf(Buffer.of(0, 0, 0xff, 0, 0, 0, 2)) + 8;
     gif.fill(0xff, dataOffset, dataOffset + 4);
 
-    expect(await setUp().importBytes(gif)).toEqual(DAMAGED);
+    expect(await setUpImport().importBytes(gif)).toEqual(DAMAGED);
   });
 });
 
@@ -159,23 +163,23 @@ describe('importImage', () => {
     ['a GIF without frames', createAnimatedGif([])],
     ['a PNG without its content', PNG.subarray(0, 20)],
   ])('rejects %s as damaged', async (_, bytes) => {
-    expect(await setUp().importBytes(bytes)).toEqual(DAMAGED);
+    expect(await setUpImport().importBytes(bytes)).toEqual(DAMAGED);
   });
 
   it('rejects a file that is not an image', async () => {
-    const result = await setUp().importBytes(Buffer.from('%PDF-1.7 a document'));
+    const result = await setUpImport().importBytes(Buffer.from('%PDF-1.7 a document'));
 
     expect(result).toEqual({ status: 'rejected', reason: 'unsupportedFormat' });
   });
 
   it('reports a picked file that no longer exists', async () => {
-    const result = await importImage(setUp().dependencies, 'file:///missing', 'element');
+    const result = await importImage(setUpImport().dependencies, 'file:///missing', 'element');
 
     expect(result).toEqual({ status: 'rejected', reason: 'readFailed' });
   });
 
   it('reports a failed write and leaves no file', async () => {
-    const { fileStore, importBytes } = setUp();
+    const { fileStore, importBytes } = setUpImport();
     fileStore.onWrite = () => (fileStore.failsWrites = true);
 
     expect(await importBytes(GIF)).toEqual({ status: 'rejected', reason: 'writeFailed' });
@@ -183,7 +187,7 @@ describe('importImage', () => {
   });
 
   it('stores the same content once, under its hash', async () => {
-    const { fileStore, importBytes } = setUp();
+    const { fileStore, importBytes } = setUpImport();
 
     await importBytes(GIF);
     await importBytes(GIF);
@@ -198,7 +202,7 @@ describe('importImage', () => {
     ['an accepted GIF', GIF],
     ['a rejected file', GIF.subarray(0, 30)],
   ])('deletes the temporary files of %s', async (_, bytes) => {
-    const { fileStore, importBytes } = setUp();
+    const { fileStore, importBytes } = setUpImport();
 
     await importBytes(bytes);
 
@@ -223,7 +227,7 @@ describe('a mutated file', () => {
     const property = fc.asyncProperty(mutatedFiles, async bytes => {
       const { fileStore, render } = setUpRenderer({ 'source-existing.gif': GIF });
 
-      const result = await setUp(fileStore).importBytes(bytes);
+      const result = await setUpImport(fileStore).importBytes(bytes);
 
       if (result.status === 'imported') {
         await render(createScene([createImageElement(result.fileName)]));

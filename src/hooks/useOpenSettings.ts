@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDependencies } from '../hooks/useDependencies';
-import { useToast } from './toast/useToast';
+import { useDependencies } from './useDependencies';
+import { useToast } from '../components/toast/useToast';
 
 type SettingsPage = 'app' | 'notifications' | 'exactAlarms';
 
