@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 1, paddingVertical: 11 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  stackedAction: { alignSelf: 'flex-start' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: spacing.xs },
   // A long label wraps instead of squeezing the message.
   trailingAction: { maxWidth: '32%', marginHorizontal: -spacing.xs },
   actionPill: { paddingHorizontal: 10, paddingVertical: 7, borderRadius: radius.iconBox },
