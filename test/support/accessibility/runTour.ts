@@ -1,20 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../actions';
+import { pressButton, pressControl, typeText } from '../actions';
 import { addImage, waitForEditor } from '../editor';
 import { createPng } from '../images/createImages';
 import { renderApp, type AppHarness } from '../renderApp';
 import { HOME_STUDY_ID, OFFICE_ID, type Tour, type TourStep } from './tours';
 
-/** Rendering a design takes longer than the default second on a slow machine. */
-const FIND_OPTIONS = { timeout: 20_000 };
-
 async function runStep(app: AppHarness, step: TourStep): Promise<void> {
   switch (step.type) {
-    case 'press': {
-      const control = await screen.findByRole(step.role, { name: step.name }, FIND_OPTIONS);
-      return act(async () => fireEvent.press(control));
-    }
+    case 'press':
+      return pressControl(step.role, step.name);
     case 'fill':
       return typeText(step.label, step.text);
     case 'closeSheet':
@@ -26,7 +21,7 @@ async function runStep(app: AppHarness, step: TourStep): Promise<void> {
     case 'disconnectDisplay':
       return app.relay.getDisplay(OFFICE_ID).setOnline(false);
     case 'inspect':
-      await screen.findAllByText(step.text, {}, FIND_OPTIONS);
+      await screen.findAllByText(step.text);
   }
 }
 
