@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 
 const SWIPE_DISTANCE = 200;
 const SWIPE_FRAME_COUNT = 10;
+const REST_BEFORE_LIFT_MS = 300;
 
 async function swipeLeft(page: Page, target: Locator): Promise<void> {
   // A trial click waits until the screen's transition has ended.
@@ -18,6 +19,8 @@ async function swipeLeft(page: Page, target: Locator): Promise<void> {
       touchPoints: [{ x: x + width * 0.9 - distance, y: y + height / 2 }],
     });
   }
+  // A finger that lifts while moving starts a fling, during which Chromium ignores the next tap.
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await client.detach();
 }
