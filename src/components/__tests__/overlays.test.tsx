@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pressButton, typeText } from '../../../test/support/actions';
 import { renderComponent } from '../../../test/support/renderComponent';
@@ -136,17 +136,21 @@ describe('useDialogs', () => {
 describe('useToast', () => {
   function FailButton() {
     const toast = useToast();
-    const action = { label: 'Retry', onPress: onResult };
-    return <Button label="Fail" onPress={() => toast.showError('Not saved', action)} />;
+
+    return <Button label="Fail" onPress={() => toast.showError('Not saved')} />;
   }
 
-  it('runs the action and dismisses the toast', async () => {
+  it('shows its message as an alert', async () => {
     renderComponent(<FailButton />);
     await pressButton('Fail');
 
-    await pressButton('Retry');
+    expect(screen.getByRole('alert')).toHaveTextContent('Not saved');
+  });
 
-    expect(onResult).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('Not saved')).toBeNull();
+  it('announces its message', async () => {
+    renderComponent(<FailButton />);
+    await pressButton('Fail');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Not saved');
   });
 });

@@ -8,17 +8,9 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Icon } from '../Icon';
-import type { ToastAction } from './useToast';
 
-function ToastCard({
-  type,
-  text1,
-  isVisible,
-  hide,
-  props: { action },
-}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
+function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   const styles = useStyles();
   const isError = type === 'error';
   if (!text1) {
@@ -27,24 +19,11 @@ function ToastCard({
 
   // The library keeps a dismissed toast mounted off screen.
   return (
-    <View
-      aria-hidden={!isVisible}
-      style={[styles.card, !(action && isVisible) && styles.passThrough]}
-    >
+    <View aria-hidden={!isVisible} style={styles.card}>
       <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'red' : 'green'} />
       <AppText role="alert" variant="label" style={styles.message}>
         {text1}
       </AppText>
-      {action && (
-        <Button
-          variant="link"
-          label={action.label}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
     </View>
   );
 }
@@ -73,8 +52,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.overlay,
+    // A toast covers the header, whose buttons must keep working.
+    pointerEvents: 'none',
   },
-  // A toast covers the header, whose buttons must keep working.
-  passThrough: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md },
 }));

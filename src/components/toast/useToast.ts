@@ -1,28 +1,23 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-export interface ToastAction {
-  label: string;
-  onPress: () => void;
-}
-
 export interface Toasts {
-  showSuccess(message: string, action?: ToastAction): void;
-  showError(message: string, action?: ToastAction): void;
+  showSuccess(message: string): void;
+  showError(message: string): void;
 }
 
-const SHORT_DURATION_MS = 3_000;
-const LONG_DURATION_MS = 7_000;
+const SUCCESS_DURATION_MS = 3_000;
+const ERROR_DURATION_MS = 7_000;
 
-function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
-  const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type, text1: message, visibilityTime, props: { action } });
+function showToast(type: 'success' | 'error', message: string): void {
+  const visibilityTime = type === 'error' ? ERROR_DURATION_MS : SUCCESS_DURATION_MS;
+  Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 const toasts: Toasts = {
-  showSuccess: (message, action) => showToast('success', message, action),
-  showError: (message, action) => showToast('error', message, action),
+  showSuccess: message => showToast('success', message),
+  showError: message => showToast('error', message),
 };
 
 export function useToast(): Toasts {
