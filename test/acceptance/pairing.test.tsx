@@ -113,6 +113,19 @@ describe('typing an ID', () => {
     expect(screen.getByText(/There was no reply/)).toBeOnTheScreen();
   });
 
+  test('Retry after a timeout pairs the display', async () => {
+    const app = await renderFreshInstall();
+    app.relay.setFaults({ silent: true });
+    await submitDeviceId(app, DEVICE_ID);
+    await app.advanceTime(10_000);
+    app.relay.clearFaults();
+
+    await pressButton('Retry');
+    await app.settle();
+
+    expect(screen.getByText('Online')).toBeOnTheScreen();
+  });
+
   test('no network is reported at once', async () => {
     const app = await renderFreshInstall();
     app.dependencies.networkMonitor.setConnected(false);
