@@ -7,7 +7,6 @@ import { MINUTE_MS } from '../domain/duration';
 import { useAppRuntime } from './useAppRuntime';
 import { useAvailability } from './useAvailability';
 import { useCurrentTime } from './useCurrentTime';
-import { useNickname } from './useDevices';
 
 /** `list` names both the state and the last seen time; `header` names only the more useful one. */
 export type PresenceTextStyle = 'list' | 'header';
@@ -35,13 +34,4 @@ export function usePresenceText(deviceId: string, style: PresenceTextStyle): str
   const isRecent = currentTime - Date.parse(lastSeen) < MINUTE_MS;
   const time = isRecent ? t('status.justNow') : moment(lastSeen).from(currentTime);
   return t(style === 'list' ? 'status.offlineSeen' : 'status.lastSeen', { time });
-}
-
-/** The accessible name of a device in a list. */
-export function useDeviceLabel(deviceId: string): string {
-  const { t } = useTranslation('devices');
-  return t('cardLabel', {
-    nickname: useNickname(deviceId),
-    status: usePresenceText(deviceId, 'list'),
-  });
 }

@@ -18,8 +18,6 @@ import { writeBytes } from './writeBytes';
 
 export type { TextAppearance, TextRaster };
 
-export { RENDERER_VERSION } from './rendererVersion';
-
 export interface RenderOptions {
   signal?: AbortSignal;
   /** Receives fractions from 0 to 1 that never decrease. */

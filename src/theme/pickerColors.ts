@@ -2,7 +2,7 @@
 export const pickerColors = { white: '#FFFFFF', black: '#000000' };
 
 /** Seven 44-point swatches fill one row. `name` is a key in the `colorPicker` namespace. */
-export const PRESET_COLORS = [
+export const PICKER_PRESETS = [
   { name: 'red', hex: '#FF0000' },
   { name: 'orange', hex: '#FF8000' },
   { name: 'yellow', hex: '#FFD500' },

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { findButton, pressButton, typeText } from '../support/actions';
-import { createScene, readLocalFile, storeDesign } from '../support/designs';
+import { createColorScene, readLocalFile, storeDesign } from '../support/designs';
 import { DEVICE_ID } from '../support/display';
 import { addText, getStoredDraft, waitForEditor } from '../support/editor';
 import { decodePng, getPixelColor } from '../support/images/decodeImages';
@@ -38,7 +38,7 @@ describe('loading', () => {
     let failsReads = true;
     await renderApp({
       async prepare({ dependencies }) {
-        await storeDesign(dependencies, 'Deep work', createScene(BACKGROUND_COLOR));
+        await storeDesign(dependencies, 'Deep work', createColorScene(BACKGROUND_COLOR));
         const { getMany } = dependencies.keyValueStore;
         dependencies.keyValueStore.getMany = keys =>
           failsReads && keys.some(key => key.includes('/design/'))

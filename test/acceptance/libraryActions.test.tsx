@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { findButton, getButton, pressButton, pressControl, typeText } from '../support/actions';
-import { createScene, listLocalFiles, storeDesign, storeImageElement } from '../support/designs';
+import {
+  createColorScene,
+  listLocalFiles,
+  storeDesign,
+  storeImageElement,
+} from '../support/designs';
 import { DEVICE_ID, getDisplay, setDisplayOffline } from '../support/display';
 import { addText, getStoredDesigns, waitForEditor } from '../support/editor';
 import { createPng } from '../support/images/createImages';
@@ -68,7 +73,7 @@ describe('actions', () => {
       async prepare({ dependencies }) {
         const png = createPng({ width: 8, height: 8, color: '#FF0000' });
         const image = await storeImageElement(dependencies, png);
-        await storeDesign(dependencies, 'Photo', createScene(BACKGROUND_COLOR, [image]));
+        await storeDesign(dependencies, 'Photo', createColorScene(BACKGROUND_COLOR, [image]));
       },
     });
     await pressButton(/^Editor/);
@@ -205,7 +210,7 @@ describe('Send to device', () => {
     const app = await renderApp({
       pairedDeviceIds: [OTHER_ID],
       async prepare({ dependencies }) {
-        await storeDesign(dependencies, 'Deep work', createScene(BACKGROUND_COLOR), OTHER_ID);
+        await storeDesign(dependencies, 'Deep work', createColorScene(BACKGROUND_COLOR), OTHER_ID);
       },
     });
     await pressButton(/^Device/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TEMPLATES } from '../../src/domain/designs/templates';
 import { getButton, pressButton, pressControl } from '../support/actions';
-import { createScene, storeDesign } from '../support/designs';
+import { createColorScene, storeDesign } from '../support/designs';
 import { getDisplay, setDisplayOffline } from '../support/display';
 import {
   getDisplayedColor,
@@ -84,7 +84,7 @@ describe('a pinned design', () => {
   async function launchWithPin(): Promise<AppHarness> {
     const app = await renderApp({
       async prepare({ dependencies }) {
-        await storeDesign(dependencies, 'Deep work', createScene(BACKGROUND_COLOR));
+        await storeDesign(dependencies, 'Deep work', createColorScene(BACKGROUND_COLOR));
       },
     });
     await pressButton(/^Editor/);

@@ -11,7 +11,7 @@ import { createFakeDependencies } from '../fakes/fakeDependencies';
 import { createFakeFileStore } from '../fakes/fakeFileStore';
 import { createFakeKeyValueStore } from '../fakes/fakeKeyValueStore';
 import {
-  createScene,
+  createColorScene,
   listLocalFiles,
   saveDesign,
   sendContent,
@@ -165,7 +165,7 @@ describe.each([
     let design: Design | undefined;
     const app = await startRuntime({
       async prepare({ dependencies }) {
-        design = await storeDesign(dependencies, 'Readable', createScene('#FF0000'));
+        design = await storeDesign(dependencies, 'Readable', createColorScene('#FF0000'));
         await storeImageElement(dependencies, GIFS[0]!);
         dependencies.keyValueStore.entries.set(`${DEVICE_ID}/${key}`, text);
       },
@@ -195,7 +195,7 @@ describe.each([
 
   test('at draft keeps its images after a new draft has been written and cleared', async () => {
     const app = await startWithUnreadableRecord('draft');
-    const draft = { designId: null, name: '', scene: createScene('#FF0000') };
+    const draft = { designId: null, name: '', scene: createColorScene('#FF0000') };
     await app.runtime.designs.drafts.writeDraft(DEVICE_ID, draft);
     await app.runtime.designs.drafts.clearDraft(DEVICE_ID);
 

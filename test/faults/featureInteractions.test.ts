@@ -3,10 +3,10 @@ import type { LedState } from '../../src/contracts/deviceState';
 import { getStatusLedState } from '../../src/domain/designs/quickStatus';
 import type { SendRequest, SendResult } from '../../src/domain/designs/sendState';
 import { COMMAND_TIMEOUT_MS } from '../../src/services/relay/commandTracker';
-import { pairDevice } from '../../src/stores/pairing';
+import { pairDevice } from '../../src/stores/pairing/pairDevice';
 import {
   createLargeScene,
-  createScene,
+  createColorScene,
   saveDesign,
   sendContent,
   startWithListing,
@@ -107,7 +107,7 @@ describe('the LEDs around a quick status', () => {
     await app.settle();
     await sendContent(app, 'busy', { ledState: RED });
     display.setOnline(true);
-    await saveDesign(app, createScene('#0000FF'), { designId: 'design' });
+    await saveDesign(app, createColorScene('#0000FF'), { designId: 'design' });
     await app.settle();
 
     await sendContent(app, 'design');
@@ -176,7 +176,7 @@ describe('a device that was paired while its PC was off', () => {
     const app = await startWithOfflinePairing();
     const display = getDisplay(app);
     const expectedColor = display.getLedColor();
-    await saveDesign(app, createScene('#0000FF'), { designId: 'design' });
+    await saveDesign(app, createColorScene('#0000FF'), { designId: 'design' });
     display.setOnline(true);
     await app.settle();
 
@@ -195,7 +195,7 @@ describe('a device that was paired while its PC was off', () => {
 
 test('a device that is removed and paired again starts with nothing stored', async () => {
   const app = await startWithListing();
-  await saveDesign(app, createScene('#0000FF'), { designId: 'design' });
+  await saveDesign(app, createColorScene('#0000FF'), { designId: 'design' });
   await sendContent(app, 'design');
   await app.runtime.designs.quickStatuses.pinDesign(DEVICE_ID, 'design', '#0000FF');
   await app.runtime.plugins.showPlugin(DEVICE_ID, 'lunar', {});
@@ -213,8 +213,8 @@ test('a device that is removed and paired again starts with nothing stored', asy
 test('renaming a design renames its draft, which would otherwise undo the rename', async () => {
   const app = await startRuntime();
   const { drafts, library } = app.runtime.designs;
-  const { id, name } = await saveDesign(app, createScene('#0000FF'));
-  await drafts.writeDraft(DEVICE_ID, { designId: id, name, scene: createScene('#FF0000') });
+  const { id, name } = await saveDesign(app, createColorScene('#0000FF'));
+  await drafts.writeDraft(DEVICE_ID, { designId: id, name, scene: createColorScene('#FF0000') });
 
   await library.renameDesign(id, 'Focus');
 

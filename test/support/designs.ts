@@ -14,9 +14,7 @@ import type { Harness } from './harness';
 import { createImageElement } from './images/createScenes';
 import { startRuntime, type RuntimeHarness } from './startRuntime';
 
-export { DEVICE_ID };
-
-export function createScene(color: string, elements: Scene['elements'] = []): Scene {
+export function createColorScene(color: string, elements: Scene['elements'] = []): Scene {
   return { background: { type: 'color', color }, elements };
 }
 
@@ -50,7 +48,7 @@ export async function createLargeScene(
   seed?: number,
 ): Promise<Scene> {
   const size = { width: 240, height: 280 };
-  return createScene('#000000', [
+  return createColorScene('#000000', [
     await storeImageElement(dependencies, createNoisePng(seed), size),
   ]);
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from './actions';
-import { createScene, storeDesign } from './designs';
+import { createColorScene, storeDesign } from './designs';
 import { renderApp, type AppHarness } from './renderApp';
 
 export const BACKGROUND_COLOR = '#0000FF';
@@ -21,7 +21,7 @@ export async function openLibrary(
     async prepare({ dependencies }) {
       for (const name of [...names].reverse()) {
         dependencies.clock.advance(1);
-        await storeDesign(dependencies, name, createScene(BACKGROUND_COLOR));
+        await storeDesign(dependencies, name, createColorScene(BACKGROUND_COLOR));
       }
     },
   });

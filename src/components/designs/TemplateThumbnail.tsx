@@ -23,8 +23,7 @@ import { fonts } from '../../theme/typography';
 interface TemplateThumbnailProps {
   templateId: TemplateId;
   width: number;
-  /** Less than the display's proportion crops the top and the bottom. */
-  height?: number;
+
   untilText?: string | null;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,7 +41,7 @@ const ICONS: Record<TemplateId, LucideIcon> = {
 export const TemplateThumbnail = memo(function TemplateThumbnailView({
   templateId,
   width,
-  height = (width * SCREEN_HEIGHT) / SCREEN_WIDTH,
+
   untilText,
   style,
 }: TemplateThumbnailProps): ReactElement {
@@ -50,6 +49,7 @@ export const TemplateThumbnail = memo(function TemplateThumbnailView({
   const { backgroundColor, iconSize, fontSize } = TEMPLATES[templateId];
   const Glyph = ICONS[templateId];
   const scale = width / SCREEN_WIDTH;
+  const height = (width * SCREEN_HEIGHT) / SCREEN_WIDTH;
   const headlineStyle = {
     marginTop: ICON_GAP * scale,
     fontSize: fontSize * scale,

@@ -15,11 +15,17 @@ import { fonts } from '../../theme/typography';
 import { DevicePreview } from './DevicePreview';
 
 interface DisplayIllustrationProps {
-  face: keyof typeof illustrationColors;
+  content: keyof typeof illustrationColors;
   width: number;
 }
 
-function StatusFace({ icon: StatusIcon, text }: { icon: LucideIcon; text: string }): ReactElement {
+function StatusContent({
+  icon: StatusIcon,
+  text,
+}: {
+  icon: LucideIcon;
+  text: string;
+}): ReactElement {
   return (
     <>
       <StatusIcon size={76} strokeWidth={2.2} color={hardwareColors.onScreen} />
@@ -30,7 +36,7 @@ function StatusFace({ icon: StatusIcon, text }: { icon: LucideIcon; text: string
   );
 }
 
-function ClockFace(): ReactElement {
+function ClockContent(): ReactElement {
   const uses24HourClock = useDependencies().localeProvider.uses24HourClock();
   const time = moment(useCurrentTime(MINUTE_MS));
   return (
@@ -46,22 +52,22 @@ function ClockFace(): ReactElement {
 }
 
 /** A decorative display, for screens that show no particular device. */
-export function DisplayIllustration({ face, width }: DisplayIllustrationProps): ReactElement {
+export function DisplayIllustration({ content, width }: DisplayIllustrationProps): ReactElement {
   const { t } = useTranslation('pairing');
-  const { screen, leds } = illustrationColors[face];
+  const { screen, leds } = illustrationColors[content];
   return (
     <DevicePreview width={width} leds={leds}>
-      <View style={[styles.face, { backgroundColor: screen }]}>
-        {face === 'busy' && <StatusFace icon={CircleMinus} text={t('welcome.heroBusy')} />}
-        {face === 'free' && <StatusFace icon={Smile} text={t('welcome.heroFree')} />}
-        {face === 'clock' && <ClockFace />}
+      <View style={[styles.content, { backgroundColor: screen }]}>
+        {content === 'busy' && <StatusContent icon={CircleMinus} text={t('welcome.heroBusy')} />}
+        {content === 'free' && <StatusContent icon={Smile} text={t('welcome.heroFree')} />}
+        {content === 'clock' && <ClockContent />}
       </View>
     </DevicePreview>
   );
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 6 },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 6 },
   headline: {
     fontFamily: fonts.extraBold,
     fontSize: 58,

@@ -15,7 +15,7 @@ export interface Pointer extends Point {
   id: number;
 }
 
-/** Lasts from the first finger down to the last finger up, including fingers added or removed between. */
+/** Lasts from the first finger down to the last finger up. Fingers can be added and removed. */
 export interface CanvasGesture {
   pointers: Pointer[];
   /** Where a tap would select. Null once a finger has moved or a second one has landed. */

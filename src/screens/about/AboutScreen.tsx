@@ -32,7 +32,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
     <Screen header={<Header title={t('title')} onBack={navigation.goBack} />}>
       <View style={styles.identity}>
         <View aria-hidden style={styles.illustration}>
-          <DisplayIllustration face="free" width={76} />
+          <DisplayIllustration content="free" width={76} />
         </View>
         <AppText variant="subtitle">{t('appName')}</AppText>
         <AppText variant="caption" tone="secondary">

@@ -6,7 +6,7 @@ import { useToast } from '../../components/toast/useToast';
 import { parseDeviceId, type DeviceIdParseResult } from '../../domain/deviceId';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { createHomeState } from '../../navigation/navigationStates';
-import { pairDevice, type PairingFailure } from '../../stores/pairing';
+import { pairDevice, type PairingFailure } from '../../stores/pairing/pairDevice';
 
 type PairingError = PairingFailure | Exclude<DeviceIdParseResult, { status: 'valid' }>;
 

@@ -11,7 +11,7 @@ import { DeviceSummary } from '../../components/device/DeviceSummary';
 import { useDeviceActions } from '../../components/device/useDeviceActions';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useDeviceLabel } from '../../hooks/usePresenceText';
+import { useDeviceLabel } from '../../hooks/useDeviceLabel';
 import { SwipeAction } from './SwipeAction';
 import { SwipeActions } from './SwipeActions';
 

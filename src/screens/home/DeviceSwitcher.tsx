@@ -11,7 +11,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useDeviceIds } from '../../hooks/useDevices';
-import { useDeviceLabel } from '../../hooks/usePresenceText';
+import { useDeviceLabel } from '../../hooks/useDeviceLabel';
 
 interface DeviceOptionProps {
   deviceId: string;

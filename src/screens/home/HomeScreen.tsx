@@ -18,7 +18,7 @@ export function HomeScreen({ route }: ScreenProps<'Home'>): ReactElement {
 
   useEffect(() => {
     devices.setLastUsedDevice(deviceId);
-    // With the listing at hand, a status that the device already has needs only `showFile`.
+    // With a current listing, a status that the device already has needs only `showFile`.
     void deviceFiles.refreshFiles(deviceId);
   }, [deviceFiles, deviceId, devices]);
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CommandStatus } from '../../components/device/CommandStatus';
 import { InlineStatus } from '../../components/InlineStatus';
 import { isCommandFailure } from '../../domain/commandResult';
+import { areLedsOff } from '../../domain/ledState';
 import type { Pattern } from '../../domain/patterns/pattern';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCanSend } from '../../hooks/useAvailability';
@@ -30,8 +31,7 @@ export function LedStatus({ deviceId, listedPatterns }: LedStatusProps): ReactEl
   const isTimerRunning = useDeviceState(deviceId, state => state.timerState !== null);
   const isOff = useDeviceState(
     deviceId,
-    ({ ledState, ledBrightness }) =>
-      ledBrightness === 0 || (ledState.mode === 'solid' && ledState.v === 0),
+    ({ ledState, ledBrightness }) => ledBrightness === 0 || areLedsOff(ledState),
   );
 
   const commands = [ledCommand, brightnessCommand];

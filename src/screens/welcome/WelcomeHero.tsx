@@ -24,12 +24,12 @@ export function WelcomeHero(): ReactElement {
   return (
     <View aria-hidden style={styles.hero}>
       <View style={[styles.side, getSideTransform(frontWidth, -1)]}>
-        <DisplayIllustration face="free" width={sideWidth} />
+        <DisplayIllustration content="free" width={sideWidth} />
       </View>
       <View style={[styles.side, getSideTransform(frontWidth, 1)]}>
-        <DisplayIllustration face="clock" width={sideWidth} />
+        <DisplayIllustration content="clock" width={sideWidth} />
       </View>
-      <DisplayIllustration face="busy" width={frontWidth} />
+      <DisplayIllustration content="busy" width={frontWidth} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { Design } from '../../../domain/designs/design';
 import { useAppRuntime } from '../../../hooks/useAppRuntime';
 import { useDeviceIds, useNickname } from '../../../hooks/useDevices';
-import { useDeviceLabel } from '../../../hooks/usePresenceText';
+import { useDeviceLabel } from '../../../hooks/useDeviceLabel';
 
 interface CopySheetProps {
   design: Design;

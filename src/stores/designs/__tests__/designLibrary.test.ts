@@ -1,6 +1,6 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import {
-  createScene,
+  createColorScene,
   listLocalFiles,
   saveDesign,
   storeDesign,
@@ -12,7 +12,7 @@ import { startRuntime, type RuntimeHarness } from '../../../../test/support/star
 import type { Design } from '../../../domain/designs/design';
 import { getDesignThumbnail } from '../../../services/designs/thumbnails';
 
-const SCENE = createScene('#FF0000', [createTextElement()]);
+const SCENE = createColorScene('#FF0000', [createTextElement()]);
 
 async function readAfterRelaunch(app: RuntimeHarness, deviceId: string = DEVICE_ID) {
   await app.relaunch();
@@ -62,7 +62,7 @@ describe('designs', () => {
   test('are not overwritten with a value that could not be read back', async () => {
     const app = await startRuntime();
     const design = await saveDesign(app, SCENE);
-    const scene = createScene('#FF0000', [createTextElement({ x: NaN })]);
+    const scene = createColorScene('#FF0000', [createTextElement({ x: NaN })]);
 
     await app.runtime.designs.library.saveDesign(DEVICE_ID, {
       designId: design.id,
@@ -177,7 +177,7 @@ describe('thumbnails', () => {
 
     await prepareThumbnail(
       app,
-      await saveDesign(app, createScene('#0000FF'), { designId: design.id }),
+      await saveDesign(app, createColorScene('#0000FF'), { designId: design.id }),
     );
     await app.settle();
 

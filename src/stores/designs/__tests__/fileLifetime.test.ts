@@ -1,6 +1,6 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import {
-  createScene,
+  createColorScene,
   listLocalFiles,
   saveDesign,
   sendContent,
@@ -16,7 +16,10 @@ const GIF = createAnimatedGif(['#FF0000', '#00FF00']);
 const OTHER_DEVICE_ID = TEST_DEVICE_IDS.nearlyFull;
 
 async function saveImageDesign(app: RuntimeHarness): Promise<Design> {
-  return saveDesign(app, createScene('#000000', [await storeImageElement(app.dependencies, GIF)]));
+  return saveDesign(
+    app,
+    createColorScene('#000000', [await storeImageElement(app.dependencies, GIF)]),
+  );
 }
 
 async function listFilesAfterCollection(app: RuntimeHarness): Promise<string[]> {
@@ -59,7 +62,7 @@ test('removing a device keeps the images of a design that was copied to another'
 
 test('a draft keeps its image across a relaunch', async () => {
   const app = await startRuntime();
-  const scene = createScene('#000000', [await storeImageElement(app.dependencies, GIF)]);
+  const scene = createColorScene('#000000', [await storeImageElement(app.dependencies, GIF)]);
   await app.runtime.designs.drafts.writeDraft(DEVICE_ID, { designId: null, name: '', scene });
 
   await app.relaunch();
@@ -72,7 +75,7 @@ test('an image that only an undo step uses stays until the lease is released', a
   const design = await saveImageDesign(app);
   const lease = app.runtime.designs.createFileLease();
   lease.retainScene(design);
-  await saveDesign(app, createScene('#000000'), { designId: design.id });
+  await saveDesign(app, createColorScene('#000000'), { designId: design.id });
   expect(await listFilesAfterCollection(app)).toHaveLength(1);
 
   lease.release();

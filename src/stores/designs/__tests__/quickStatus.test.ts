@@ -1,6 +1,6 @@
 import { TEST_DEVICE_IDS } from '../../../../dev/mock-relay/testDevices';
 import {
-  createScene,
+  createColorScene,
   listDeviceFiles,
   saveDesign,
   sendContent,
@@ -94,7 +94,7 @@ test('a timed file replaces the previous timed file and no other', async () => {
 
 test('an "until" line on a light design is dark and at the bottom', async () => {
   const app = await startWithListing();
-  const design = await saveDesign(app, createScene('#FFFFFF'));
+  const design = await saveDesign(app, createColorScene('#FFFFFF'));
 
   await sendContent(app, design.id, { untilText: 'until 10:00' });
 
@@ -142,7 +142,7 @@ describe('pinned designs', () => {
 
   test('are unpinned when the design is deleted', async () => {
     const app = await startWithListing();
-    const design = await saveDesign(app, createScene('#FF0000'));
+    const design = await saveDesign(app, createColorScene('#FF0000'));
     await app.runtime.designs.quickStatuses.pinDesign(DEVICE_ID, design.id, '#FF0000');
 
     await app.runtime.designs.deleteDesign(design.id);

@@ -2,7 +2,7 @@ import { DEVICE_ID, getDisplay, getDisplayedBytes } from '../../../../test/suppo
 import { createAnimatedGif } from '../../../../test/support/images/createImages';
 import {
   createLargeScene,
-  createScene,
+  createColorScene,
   listDeviceFiles,
   listLocalFiles,
   saveDesign,
@@ -25,7 +25,7 @@ describe('a successful send', () => {
     getDisplay(app).setSolid({ h: 120, s: 100, v: 100 });
     await app.settle();
 
-    await sendContent(app, (await saveDesign(app, createScene(RED))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene(RED))).id);
 
     expect(getDisplay(app).getLedColor()).toBe(GREEN);
     expect(getDisplay(app).getState().activeMode).toBe('design');
@@ -37,7 +37,7 @@ describe('a successful send', () => {
     getDisplay(app).setPattern('desktop-pattern', steps);
     await app.settle();
 
-    await sendContent(app, (await saveDesign(app, createScene(RED))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene(RED))).id);
 
     expect(getDisplay(app).getPatternSteps()).toEqual(steps);
   });
@@ -49,14 +49,14 @@ describe('a successful send', () => {
     const recordValue = () => values.push(controls.getDeviceState(DEVICE_ID)?.ledState.v);
     [controls, devices].forEach(({ store }) => store.subscribe(recordValue));
 
-    await sendContent(app, (await saveDesign(app, createScene(RED))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene(RED))).id);
 
     expect(new Set(values)).toEqual(new Set([100]));
   });
 
   test('stores lastAppliedAt', async () => {
     const app = await startWithListing();
-    await sendContent(app, (await saveDesign(app, createScene(RED))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene(RED))).id);
 
     await app.relaunch();
 
@@ -71,7 +71,7 @@ describe('a successful send', () => {
       z: 1,
     });
     const { elements } = await createLargeScene(app.dependencies);
-    const design = await saveDesign(app, createScene(RED, [...elements, gif]));
+    const design = await saveDesign(app, createColorScene(RED, [...elements, gif]));
     const percentsByStage: Record<string, number[]> = {};
     app.runtime.designs.sender.store.subscribe(({ sends }) => {
       const send = sends[DEVICE_ID];
@@ -92,10 +92,10 @@ describe('a successful send', () => {
 describe('an unchanged design', () => {
   test('is neither rendered nor uploaded again, even after a relaunch', async () => {
     const app = await startWithListing();
-    const design = await saveDesign(app, createScene(RED));
+    const design = await saveDesign(app, createColorScene(RED));
     await sendContent(app, design.id);
     await app.relaunch();
-    await saveDesign(app, createScene(RED), { designId: design.id, name: 'Renamed' });
+    await saveDesign(app, createColorScene(RED), { designId: design.id, name: 'Renamed' });
     const renderScene = jest.spyOn(app.runtime.designs.renderer, 'renderScene');
 
     expect(await sendContent(app, design.id)).toMatchObject({ status: 'shown' });
@@ -105,7 +105,7 @@ describe('an unchanged design', () => {
 
   test('is uploaded after showFile answers fileNotFound', async () => {
     const app = await startRuntime();
-    const design = await saveDesign(app, createScene(RED));
+    const design = await saveDesign(app, createColorScene(RED));
     await sendContent(app, design.id);
     getDisplay(app).deleteFile(listDeviceFiles(app, 'deep-work')[0]!);
 
@@ -115,7 +115,7 @@ describe('an unchanged design', () => {
 
   test('is rendered again when its cached output is truncated', async () => {
     const app = await startWithListing();
-    const design = await saveDesign(app, createScene(RED));
+    const design = await saveDesign(app, createColorScene(RED));
     await sendContent(app, design.id);
     const { files } = app.dependencies.fileStore;
     const [fileName] = listLocalFiles(app, 'cache-');
@@ -129,7 +129,7 @@ describe('an unchanged design', () => {
 
 describe('a new revision', () => {
   async function sendRevision(app: RuntimeHarness, designId: string, color: string): Promise<void> {
-    await saveDesign(app, createScene(color), { designId });
+    await saveDesign(app, createColorScene(color), { designId });
     await sendContent(app, designId);
   }
 

@@ -1,6 +1,6 @@
 import {
   createLargeScene,
-  createScene,
+  createColorScene,
   listDeviceFiles,
   listLocalFiles,
   saveDesign,
@@ -134,7 +134,7 @@ describe('showFile', () => {
     const app = await startWithDesign();
     await sendContent(app, 'design');
     const previousName = getDisplayedName(app);
-    await saveDesign(app, createScene('#FF0000'), { designId: 'design' });
+    await saveDesign(app, createColorScene('#FF0000'), { designId: 'design' });
     app.relay.setFaults({ refuse: ['showFile'] });
 
     expect(await sendContent(app, 'design')).toMatchObject({ failure: { type: 'command' } });

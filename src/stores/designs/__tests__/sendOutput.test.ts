@@ -1,6 +1,6 @@
 import {
   createLargeScene,
-  createScene,
+  createColorScene,
   listLocalFiles,
   saveDesign,
   sendContent,
@@ -38,7 +38,7 @@ describe('the file that the display receives', () => {
       z: 1,
     });
     const lower = await storeSolid(GREEN, { x: 60, y: 100, z: 0 });
-    const design = await saveDesign(app, createScene(BLUE, [upper, lower]));
+    const design = await saveDesign(app, createColorScene(BLUE, [upper, lower]));
 
     await sendContent(app, design.id);
 
@@ -52,7 +52,7 @@ describe('the file that the display receives', () => {
   test('shows the background through a transparent image', async () => {
     const app = await startWithListing();
     const png = createPng({ width: 40, height: 40, getColor: x => (x < 20 ? RED : null) });
-    const scene = createScene(BLUE, [await storeImageElement(app.dependencies, png)]);
+    const scene = createColorScene(BLUE, [await storeImageElement(app.dependencies, png)]);
 
     await sendContent(app, (await saveDesign(app, scene)).id);
 
@@ -76,7 +76,7 @@ describe('the file that the display receives', () => {
       createGif({ width: 40, height: 40, frames }),
     );
 
-    await sendContent(app, (await saveDesign(app, createScene(BLUE, [element]))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene(BLUE, [element]))).id);
 
     expect(getPixelColor(decodeGif(getDisplayedBytes(app)).frames[2]!, 110, 140)).toBe(
       expectedColor,
@@ -93,7 +93,7 @@ describe('the file that the display receives', () => {
       ),
     ];
 
-    await sendContent(app, (await saveDesign(app, createScene('#000000', elements))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene('#000000', elements))).id);
 
     expect(decodeGif(getDisplayedBytes(app))).toMatchObject({
       durationMs: 600,
@@ -110,7 +110,7 @@ describe('the file that the display receives', () => {
       }),
       await storeImageElement(app.dependencies, createAnimatedGif(colors, { delayMs: 50 })),
     ];
-    const design = await saveDesign(app, createScene('#000000', elements));
+    const design = await saveDesign(app, createColorScene('#000000', elements));
 
     const results = [await sendContent(app, design.id), await sendContent(app, design.id)];
 
@@ -131,7 +131,7 @@ describe('the file that the display receives', () => {
   test('is named after the design and its content', async () => {
     const app = await startWithListing();
 
-    await sendContent(app, (await saveDesign(app, createScene(RED))).id);
+    await sendContent(app, (await saveDesign(app, createColorScene(RED))).id);
 
     expect(getDisplay(app).getDisplayedFile()?.name).toMatch(/^deep-work-[0-9a-f]{8}\.png$/);
   });

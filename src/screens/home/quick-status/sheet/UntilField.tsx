@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateTimeField } from '../../../../components/date-time/DateTimeField';
 import { FieldLayout } from '../../../../components/FieldLayout';
+import { MINUTE_MS } from '../../../../domain/duration';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { useFormatTime } from '../../../../hooks/useFormatTime';
 import { spacing } from '../../../../theme/metrics';
@@ -17,7 +18,6 @@ interface UntilFieldProps {
 }
 
 const OTHER_OPTIONS = ['chosen', 'none'] as const;
-const MINUTE_MS = 60_000;
 
 export function UntilField({ value, onChange }: UntilFieldProps): ReactElement {
   const { t } = useTranslation('quickStatus');

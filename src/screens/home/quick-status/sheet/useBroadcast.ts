@@ -45,7 +45,7 @@ export function useBroadcast(currentDeviceId: string): BroadcastControls {
   function recordResult(entry: Broadcast['results'][number]): void {
     // A timeout can arrive after the user has closed the list of results.
     if (!isMounted.current && entry.result.status === 'failed') {
-      const nickname = devices.store.getState().devices[entry.deviceId]?.nickname;
+      const nickname = devices.getDevice(entry.deviceId)?.nickname;
       showError(t('results.lateFailure', { nickname }));
     }
     setBroadcast(

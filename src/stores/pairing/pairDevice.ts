@@ -1,6 +1,6 @@
-import { getErrorCode, type CommandFailure } from '../domain/commandResult';
-import { CONNECT_TIMEOUT_MS } from '../services/relay/connection';
-import type { AppCore } from './core/appCore';
+import { getErrorCode, type CommandFailure } from '../../domain/commandResult';
+import { CONNECT_TIMEOUT_MS } from '../../services/relay/connection';
+import type { AppCore } from '../core/appCore';
 
 export type PairingFailure =
   | { status: 'notFound' | 'noReply' | 'noNetwork' | 'storageFailed' }
