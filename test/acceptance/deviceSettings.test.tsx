@@ -162,7 +162,9 @@ describe('storage', () => {
     const app = await openDeviceScreen(OUTDATED_ID);
     const commandCount = app.getSentCommands().length;
 
-    await act(async () => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await act(async () => {
+      void screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+    });
     await app.settle();
 
     const types = app

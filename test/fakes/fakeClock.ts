@@ -47,7 +47,9 @@ export function createFakeClock(startTime: number = DEFAULT_START_TIME): FakeClo
       if (delayMs <= 0) {
         setTimeout(() => fireTimer(timer), 0);
       }
-      return () => void timers.delete(timer);
+      return () => {
+        timers.delete(timer);
+      };
     },
     fireNextTimer,
     advance(durationMs) {

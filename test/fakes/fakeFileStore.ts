@@ -75,7 +75,9 @@ export function createFakeFileStore(
     getTemporaryFileSize: async uri => getContent(temporaryFiles, uri).length,
     readTemporaryFile: async (uri, maxBytes) =>
       getContent(temporaryFiles, uri).subarray(0, maxBytes).toString('base64'),
-    deleteTemporaryFile: async uri => void temporaryFiles.delete(uri),
+    async deleteTemporaryFile(uri) {
+      temporaryFiles.delete(uri);
+    },
   };
   return store;
 }

@@ -11,7 +11,9 @@ export function createFakeImagePicker(fileStore: FakeFileStore): FakeImagePicker
   const results: ImagePickResult[] = [];
   return {
     pickImage: async () => results.shift() ?? { status: 'cancelled' },
-    queueResult: result => void results.push(result),
+    queueResult(result) {
+      results.push(result);
+    },
     queueImage(bytes, fileName) {
       results.push({ status: 'picked', uri: fileStore.addTemporaryFile(bytes, fileName) });
     },

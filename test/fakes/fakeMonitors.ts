@@ -24,7 +24,9 @@ function createObservableFlag() {
     },
     subscribe(listener: (value: boolean) => void) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     getListenerCount: () => listeners.size,
   };

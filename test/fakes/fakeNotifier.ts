@@ -47,8 +47,12 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
       }
       return notifier.permissions;
     },
-    openNotificationSettings: async () => void notifier.openedSettings.push('notifications'),
-    openExactAlarmSettings: async () => void notifier.openedSettings.push('exactAlarms'),
+    async openNotificationSettings() {
+      notifier.openedSettings.push('notifications');
+    },
+    async openExactAlarmSettings() {
+      notifier.openedSettings.push('exactAlarms');
+    },
     getScheduledIds: async () => notifier.getScheduled().map(({ id }) => id),
     async scheduleNotification(notification) {
       deliverDueNotifications();
@@ -62,7 +66,9 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
     },
     subscribeToPresses(listener) {
       pressListeners.add(listener);
-      return () => void pressListeners.delete(listener);
+      return () => {
+        pressListeners.delete(listener);
+      };
     },
     getScheduled() {
       deliverDueNotifications();

@@ -13,7 +13,7 @@ interface PresetSwatchesProps {
 
 /** Below this width, only six 44-point targets fit in a card. */
 const MIN_FULL_ROW_WINDOW_WIDTH = 370;
-const NARROW_PRESET_COLORS = PICKER_PRESETS.filter(({ name }) => name !== 'orange');
+const NARROW_PRESETS = PICKER_PRESETS.filter(({ name }) => name !== 'orange');
 
 export function PresetSwatches({
   selectedHex,
@@ -24,7 +24,7 @@ export function PresetSwatches({
   const isNarrow = useWindowDimensions().width < MIN_FULL_ROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
-      {(isNarrow ? NARROW_PRESET_COLORS : PICKER_PRESETS).map(({ name, hex }) => (
+      {(isNarrow ? NARROW_PRESETS : PICKER_PRESETS).map(({ name, hex }) => (
         <ColorSwatch
           key={name}
           color={hex}

@@ -47,7 +47,9 @@ export function createAppServices(dependencies: AppDependencies, i18n: I18n): Ap
     i18n,
     records: createRecordStore(keyValueStore),
     relay,
-    addCleanup: cleanup => void cleanups.push(cleanup),
+    addCleanup(cleanup) {
+      cleanups.push(cleanup);
+    },
     dispose() {
       events.all.clear();
       cleanups.splice(0).forEach(cleanup => cleanup());

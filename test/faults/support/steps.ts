@@ -46,7 +46,10 @@ const userSteps = [
   defineStep(
     'controlTimer',
     fc.constantFrom('start', 'pause', 'resume', 'skip', 'stop'),
-    ({ runtime }, deviceId, control) => void runtime.timer.sendControl(deviceId, control),
+    ({ runtime }, deviceId, control) => {
+      // Not returned: the step must not wait for the reply.
+      void runtime.timer.sendControl(deviceId, control);
+    },
   ),
   defineStep('showStatus', fc.constantFrom('busy', 'free'), ({ runtime }, deviceId, contentId) => {
     void runtime.designs.sender.sendContent(deviceId, { contentId });
