@@ -63,7 +63,7 @@ describe('screens, sheets and dialogs', () => {
   });
 });
 
-// External checks find controls by these names, so they must not change.
+// UI automation and Voice Control find controls by these names, so they must not change.
 describe('stable names', () => {
   test('Welcome', async () => {
     await renderApp({ pairedDeviceIds: [] });

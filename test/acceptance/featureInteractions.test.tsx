@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { createSolidSteps } from '../../src/domain/patterns/ledSteps';
-import { pressButton, pressControl, typeText } from '../support/actions';
+import { findButton, getButton, pressButton, pressControl, typeText } from '../support/actions';
 import { adjustValue } from '../support/adjustables';
 import { setFreeStorage } from '../support/designs';
 import { DEVICE_ID, FOREIGN_RUN, getDisplay } from '../support/display';
@@ -20,7 +20,7 @@ describe('a notification that is tapped while a sheet is open', () => {
   test('shows the timer instead of the sheet', async () => {
     await tapNotificationAboveSheet();
 
-    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+    expect(getButton('Start')).toBeOnTheScreen();
   });
 
   test('returns to the sheet on Back', async () => {
@@ -28,7 +28,7 @@ describe('a notification that is tapped while a sheet is open', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: 'Show on device' })).toBeOnTheScreen();
+    expect(await findButton('Show on device')).toBeOnTheScreen();
   });
 });
 
@@ -114,6 +114,6 @@ describe('a device that has never reported a state', () => {
     getDisplay(app).setOnline(true);
     await app.settle();
 
-    expect(screen.getByRole('button', { name: 'Delete fonts.bin' })).toBeEnabled();
+    expect(getButton('Delete fonts.bin')).toBeEnabled();
   });
 });

@@ -4,7 +4,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { getAnnouncements } from '../support/accessibility/systemSettings';
-import { getButton, pressButton, typeText } from '../support/actions';
+import { findButton, getButton, pressButton, typeText } from '../support/actions';
 import { adjustValue } from '../support/adjustables';
 import { getDisplay, setDisplayOffline } from '../support/display';
 import { addText, getStoredDesigns, openBlankDesign } from '../support/editor';
@@ -138,13 +138,10 @@ describe('without gestures', () => {
 
     await pressButton('All devices');
 
-    expect(await screen.findByRole('button', { name: /^Office/ })).toHaveProp(
-      'accessibilityActions',
-      [
-        { name: 'rename', label: 'Rename' },
-        { name: 'remove', label: 'Remove' },
-      ],
-    );
+    expect(await findButton(/^Office/)).toHaveProp('accessibilityActions', [
+      { name: 'rename', label: 'Rename' },
+      { name: 'remove', label: 'Remove' },
+    ]);
   });
 
   test('the long press of a quick status is an action', async () => {

@@ -1,11 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { MockRelay } from '../../dev/mock-relay/startMockRelay';
 import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
 import { SCREEN_HEIGHT, SCREEN_WIDTH } from '../../src/contracts/deviceState';
 import { createPng } from '../support/images/createImages';
 import { decodePng, findColorBounds, type Bitmap } from '../support/images/decodeImages';
-import { pickImage } from './support/appActions';
+import { getButton, pickImage } from './support/appActions';
 import { expect, test } from './support/fixtures';
 
 /** In canvas pixels. */
@@ -25,10 +25,6 @@ const TWO_TONE_IMAGE = {
   name: 'two-tone.png',
   bytes: createPng({ width: 80, height: 40, getColor: x => (x < 40 ? RED : GREEN) }),
 };
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function addImage(page: Page): Promise<void> {
   await pickImage(page, () => getButton(page, 'Add image').click(), TWO_TONE_IMAGE);

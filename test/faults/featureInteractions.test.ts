@@ -5,10 +5,11 @@ import type { SendRequest, SendResult } from '../../src/domain/designs/sendState
 import { COMMAND_TIMEOUT_MS } from '../../src/services/relay/commandTracker';
 import { pairDevice } from '../../src/stores/pairing/pairDevice';
 import {
-  createLargeScene,
   createColorScene,
+  createLargeScene,
   saveDesign,
   sendContent,
+  startSend,
   startWithListing,
 } from '../support/designs';
 import { DEVICE_ID, getDisplay } from '../support/display';
@@ -20,22 +21,12 @@ const RED = getStatusLedState({ color: '#FF0000' });
 const GREEN: LedState = { mode: 'solid', h: 120, s: 100, v: 100, patternId: null };
 
 /** Starts to send a design of seven chunks, and returns while the first chunks await a reply. */
-async function startUpload(
+function startUpload(
   app: RuntimeHarness,
   deviceId: string,
   fields: Partial<SendRequest> = {},
 ): Promise<{ result: Promise<SendResult> }> {
-  const { sender } = app.runtime.designs;
-  const isUploading = new Promise<void>(resolve =>
-    sender.store.subscribe(({ sends }) => {
-      const send = sends[deviceId];
-      return send?.status === 'sending' && send.stage === 'uploading' && resolve();
-    }),
-  );
-  const result = sender.sendContent(deviceId, { contentId: 'large', ...fields });
-  await isUploading;
-  await app.settle();
-  return { result };
+  return startSend(app, 'uploading', { contentId: 'large', ...fields }, deviceId);
 }
 
 async function startWithSlowRelay(): Promise<RuntimeHarness> {

@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 
 import type { Design, ImageElement, Scene } from '../../src/domain/designs/design';
 import { upsertDesign } from '../../src/domain/designs/designList';
-import type { SendRequest, SendResult } from '../../src/domain/designs/sendState';
+import type { SendRequest, SendResult, SendStage } from '../../src/domain/designs/sendState';
 import { designRecordType } from '../../src/services/designs/recordTypes';
 import { storeSourceFile } from '../../src/services/images/sourceFiles';
 import { createRecordStore } from '../../src/services/storage/recordStore';
@@ -97,6 +97,28 @@ export async function sendContent(
   const result = await app.runtime.designs.sender.sendContent(DEVICE_ID, { contentId, ...fields });
   await app.settle();
   return result;
+}
+
+/** Starts a send and returns once it has reached `stage`, without waiting for its result. */
+export async function startSend(
+  app: RuntimeHarness,
+  stage: SendStage,
+  request: SendRequest,
+  deviceId: string = DEVICE_ID,
+): Promise<{ result: Promise<SendResult> }> {
+  const { sender } = app.runtime.designs;
+  const hasReachedStage = new Promise<void>(resolve =>
+    sender.store.subscribe(({ sends }) => {
+      const send = sends[deviceId];
+      if (send?.status === 'sending' && send.stage === stage) {
+        resolve();
+      }
+    }),
+  );
+  const result = sender.sendContent(deviceId, request);
+  await hasReachedStage;
+  await app.settle();
+  return { result };
 }
 
 export function listLocalFiles({ dependencies }: Harness, prefix: string = ''): string[] {

@@ -19,7 +19,7 @@ export interface AppDriver {
   display: SimulatedDisplay;
   launch(options?: LaunchOptions): Promise<void>;
   find(name: Name, role?: Role): Locator;
-  /** Presses each button in turn. */
+  /** Presses each button in order. */
   press(...names: Name[]): Promise<void>;
   select(role: Role, name: Name): Promise<void>;
   type(label: string, text: string): Promise<void>;

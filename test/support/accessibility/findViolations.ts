@@ -29,7 +29,7 @@ const REQUIRED_STATES: Record<string, 'checked' | 'selected' | 'value' | null> =
   tab: 'selected',
 };
 
-/** Text of a fixed size: the display's own face, and the countdown, which is already larger. */
+/** Text of a fixed size: the display's screen content, and the countdown, which is already larger. */
 const UNSCALED_TEXT_OWNERS: ComponentType<never>[] = [ScaledScreen, TemplateThumbnail, Countdown];
 
 /** Text that scales less than 200%. */

@@ -1,11 +1,12 @@
 import {
-  createLargeScene,
   createColorScene,
+  createLargeScene,
   listDeviceFiles,
   listLocalFiles,
   saveDesign,
   sendContent,
   setFreeStorage,
+  startSend,
   startWithListing,
 } from '../../../../test/support/designs';
 import { DEVICE_ID, getDisplay, setDisplayOffline } from '../../../../test/support/display';
@@ -28,21 +29,6 @@ async function retrySend(app: RuntimeHarness, replacesPrevious?: boolean): Promi
   const result = await app.runtime.designs.sender.retrySend(DEVICE_ID, { replacesPrevious });
   await app.settle();
   return result;
-}
-
-/** Starts a send and returns once it has reached `stage`. */
-async function startSend(app: RuntimeHarness, stage: 'uploading' | 'showing') {
-  const { sender } = app.runtime.designs;
-  const hasReachedStage = new Promise<void>(resolve =>
-    sender.store.subscribe(({ sends }) => {
-      const send = sends[DEVICE_ID];
-      return send?.status === 'sending' && send.stage === stage && resolve();
-    }),
-  );
-  const result = sender.sendContent(DEVICE_ID, { contentId: 'design' });
-  await hasReachedStage;
-  await app.settle();
-  return { result };
 }
 
 describe('device storage', () => {
@@ -144,7 +130,7 @@ describe('showFile', () => {
   test('without a reply times out instead of succeeding', async () => {
     const app = await startWithDesign();
     app.relay.setFaults({ silent: ['showFile'] });
-    const { result } = await startSend(app, 'showing');
+    const { result } = await startSend(app, 'showing', { contentId: 'design' });
 
     await app.advanceTime(COMMAND_TIMEOUT_MS);
 
@@ -155,7 +141,7 @@ describe('showFile', () => {
     const app = await startWithDesign();
     app.relay.setFaults({ dropReply: ['showFile'] });
 
-    await startSend(app, 'showing');
+    await startSend(app, 'showing', { contentId: 'design' });
 
     expect(app.relay.getPayloads('setSolid')).toEqual([
       { h: 210, s: 90, v: 100, preserveActiveMode: true },
@@ -215,7 +201,7 @@ describe('a send in flight', () => {
   async function startSlowUpload() {
     const app = await startWithDesign();
     app.relay.setFaults({ latencyMs: 100 });
-    return { app, ...(await startSend(app, 'uploading')) };
+    return { app, ...(await startSend(app, 'uploading', { contentId: 'design' })) };
   }
 
   test('resolves at once on Cancel, and sends no further chunk', async () => {
