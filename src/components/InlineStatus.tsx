@@ -46,7 +46,7 @@ export function InlineStatus({
         <AppText
           variant="caption"
           tone={TEXT_TONES[status]}
-          align={status === 'idle' ? 'center' : 'auto'}
+          align={status === 'idle' ? 'center' : undefined}
           style={canRetry ? styles.fullMessage : styles.message}
         >
           {message}

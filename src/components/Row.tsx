@@ -17,6 +17,8 @@ export interface RowProps extends Omit<TouchableProps, 'label' | 'children'> {
   titleVariant?: 'bodyStrong' | 'body' | 'heading';
   subtitle?: string;
   subtitleTone?: TextTone;
+  /** Truncates the subtitle, except with large text. */
+  subtitleLineCount?: number;
   value?: string;
   isValueMono?: boolean;
   icon?: LucideIcon;
@@ -39,6 +41,7 @@ export function Row({
   titleVariant = 'bodyStrong',
   subtitle,
   subtitleTone = 'secondary',
+  subtitleLineCount,
   value,
   isValueMono = false,
   icon,
@@ -73,7 +76,11 @@ export function Row({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone={subtitleTone}>
+          <AppText
+            variant="caption"
+            tone={subtitleTone}
+            numberOfLines={isLargeText ? undefined : subtitleLineCount}
+          >
             {subtitle}
           </AppText>
         ) : null}

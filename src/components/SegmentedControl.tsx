@@ -66,6 +66,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   indicator: {
     flex: 1,
     borderRadius: radius.control - INDICATOR_INSET,
+    // In a dark sheet, the fill alone hardly differs from the track.
+    borderWidth: 1,
+    borderColor: colors.raisedBorder,
     backgroundColor: colors.raised,
     boxShadow: shadows.control,
   },

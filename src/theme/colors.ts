@@ -18,6 +18,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   /** The selected segment of a segmented control. */
   raised: '#FFFFFF',
+  raisedBorder: '#FFFFFF',
   /** Secondary buttons, chips and the track of a segmented control. */
   fill: 'rgba(23,25,28,0.06)',
   divider: '#DDE8F4',
@@ -37,7 +38,7 @@ export const lightColors = {
   /** A button on a tinted banner. */
   bannerButton: 'rgba(255,255,255,0.8)',
   /** Covers the preview of an offline display. */
-  dimmingOverlay: 'rgba(128,131,136,0.72)',
+  dimmingOverlay: 'rgba(146,150,157,0.52)',
   transparent: 'transparent',
 };
 
@@ -50,6 +51,7 @@ export const darkColors: Colors = {
   cardBorder: 'rgba(255,255,255,0.07)',
   surface: '#1C2838',
   raised: '#2B3B52',
+  raisedBorder: '#5A6F8C',
   fill: 'rgba(255,255,255,0.08)',
   divider: '#26354A',
   inputBorder: '#31435C',
@@ -60,7 +62,7 @@ export const darkColors: Colors = {
   swatchBorder: 'rgba(255,255,255,0.22)',
   backdrop: 'rgba(0,0,0,0.6)',
   bannerButton: 'rgba(0,0,0,0.32)',
-  dimmingOverlay: 'rgba(46,55,68,0.76)',
+  dimmingOverlay: 'rgba(58,68,83,0.52)',
 };
 
 export const lightTones: Record<Tone, ToneColors> = {

@@ -39,7 +39,6 @@ export function DevicePreview({
   hasGlow = true,
   label,
 }: DevicePreviewProps): ReactElement {
-  const { colors } = useTheme();
   const steps = useLedSteps(isDimmed ? null : leds);
   const height = width * DEVICE_HEIGHT_RATIO;
   const borderRadius = width * CORNER_RATIO;
@@ -60,21 +59,21 @@ export function DevicePreview({
       <Bezel width={width} height={height} borderRadius={borderRadius} />
       <ScaledScreen width={width - 2 * bezelWidth} borderRadius={borderRadius - bezelWidth}>
         {children}
+        {/* The screen is dimmed twice, which keeps it distinct from the bezel. */}
+        {isDimmed && <DimmingOverlay />}
       </ScaledScreen>
       <View style={styles.chin}>
         <LedRow steps={steps} brightness={brightness} pitch={width * LED_PITCH_RATIO} />
       </View>
-      {/* An overlay, because iOS does not support the grayscale filter. */}
-      {isDimmed && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            { borderRadius, backgroundColor: colors.dimmingOverlay },
-          ]}
-        />
-      )}
+      {isDimmed && <DimmingOverlay borderRadius={borderRadius} />}
     </View>
   );
+}
+
+/** An overlay, because iOS does not support the grayscale filter. */
+function DimmingOverlay({ borderRadius }: { borderRadius?: number }): ReactElement {
+  const backgroundColor = useTheme().colors.dimmingOverlay;
+  return <View style={[StyleSheet.absoluteFill, { borderRadius, backgroundColor }]} />;
 }
 
 function Bezel({

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 18, paddingTop: spacing.xl, paddingBottom: 14 },
   pills: {
     alignSelf: 'stretch',
-    marginHorizontal: -10,
+    marginHorizontal: -spacing.sm,
     flexDirection: 'row',
     justifyContent: 'center',
     gap: spacing.sm,

@@ -50,14 +50,13 @@ export function LedStatus({ deviceId, listedPatterns }: LedStatusProps): ReactEl
       <CommandStatus deviceId={deviceId} command={activeCommand} onRetry={retryFailedCommands} />
     );
   }
+  if (isCommandFailure(ledCommand)) {
+    return <InlineStatus status="idle" />;
+  }
   if (canSend && isTimerRunning) {
     return <InlineStatus status="idle" message={t('status.timer')} />;
   }
-  if (
-    canSend &&
-    !isCommandFailure(ledCommand) &&
-    commands.some(command => command.status === 'acked')
-  ) {
+  if (canSend && commands.some(command => command.status === 'acked')) {
     return (
       <InlineStatus
         status="success"

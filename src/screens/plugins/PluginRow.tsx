@@ -67,6 +67,7 @@ export function PluginRow({ deviceId, plugin, isOpen, onOpen }: PluginRowProps):
       title={name}
       subtitle={subtitle}
       subtitleTone={failure === null ? 'secondary' : 'red'}
+      subtitleLineCount={failure === null ? 2 : undefined}
       label={[name, failure ?? summary, badge].filter(Boolean).join(', ')}
       aria-busy={command.status === 'pending'}
       hasChevron={isLargeText ? false : undefined}

@@ -9,7 +9,7 @@ import { Spinner } from '../../../components/Spinner';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import type { QuickStatus } from '../../../domain/designs/quickStatus';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, spacing } from '../../../theme/metrics';
+import { radius } from '../../../theme/metrics';
 import { TileBadge } from './TileBadge';
 import { TILE_INSET } from './useTileWidth';
 
@@ -37,6 +37,7 @@ export function StatusTile({
   const styles = useStyles();
   const thumbnailWidth = Math.round(width - 2 * TILE_INSET);
   const { label } = status;
+  const { isBusy } = touchableProps;
 
   return (
     <Touchable
@@ -56,15 +57,14 @@ export function StatusTile({
               untilText={untilText}
             />
           )}
-          <View style={styles.overlay}>
-            {touchableProps.isBusy && (
-              <View style={styles.spinner}>
-                <Spinner tone="blue" />
-              </View>
-            )}
-          </View>
+          <View style={styles.outline} />
         </View>
-        {(isMarked || hasFailed) && <TileBadge isError={hasFailed} />}
+        {isBusy && (
+          <View style={styles.spinner}>
+            <Spinner tone="blue" />
+          </View>
+        )}
+        {!isBusy && (isMarked || hasFailed) && <TileBadge isError={hasFailed} />}
       </View>
       <AppText
         variant="small"
@@ -91,14 +91,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
   failed: { borderColor: colors.danger },
   thumbnail: { borderRadius: radius.iconBox, overflow: 'hidden' },
   // The border keeps a design that has the page's colour visible.
-  overlay: {
+  outline: {
     ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.swatchBorder,
     borderRadius: radius.iconBox,
   },
-  spinner: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.surface },
+  spinner: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
   label: { alignSelf: 'stretch' },
 }));
