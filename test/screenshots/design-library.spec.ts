@@ -17,7 +17,9 @@ function waitForThumbnails(page: Page): Promise<void> {
     .waitFor({ state: 'attached' });
 }
 
-test('loading', async ({ app, capture, page }) => {
+test('loading', async ({ app, capture, page, relay }) => {
+  // A finished preview download would make the app read every display's designs before the stall.
+  relay.setFaults({ latencyMs: 2000 });
   await app.launch({ nicknames: NICKNAMES });
   // The first display's designs have already been read, so the second display is opened.
   await setPhoneSettings(page, { storage: 'stalled' });

@@ -1,4 +1,4 @@
-import { TEST_DEVICE_IDS } from '../../dev/mock-relay/testDevices';
+import { TEST_DEVICE_IDS, TEST_FIRMWARE_VERSIONS } from '../../dev/mock-relay/testDevices';
 import { test } from './support/fixtures';
 import { LONG_NAMES, NICKNAMES } from './support/sampleData';
 
@@ -16,6 +16,9 @@ test('list and actions', async ({ app, capture, relay }) => {
   await app.press('Save');
   await capture('rename-invalid');
   await app.press('Cancel');
+  app.display.setFirmwareOutcome('stall');
+  app.display.startFirmwareUpdate(TEST_FIRMWARE_VERSIONS.latest);
+  await capture('firmware-locked');
   await relay.stop();
   await capture('reconnecting');
 });

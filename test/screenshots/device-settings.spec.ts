@@ -52,6 +52,7 @@ test('brightness failure', async ({ app, capture, relay }) => {
   await app.press(DEVICE_TILE);
   relay.setFaults({ refuse: ['setBrightness'] });
   await app.select('slider', 'Screen brightness');
+  await app.waitForText('refused');
   await capture('brightness-failed');
 });
 

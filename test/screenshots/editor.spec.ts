@@ -29,12 +29,15 @@ test('tools', async ({ app, capture, page }) => {
   await capture('layers');
 });
 
-test('loading', async ({ app, capture, page }) => {
+test('loading', async ({ app, capture, page, relay }) => {
+  // A finished preview download would make the app read every display's designs before the stall.
+  relay.setFaults({ latencyMs: 2000 });
   await app.launch({ nicknames: ['Office', 'Studio'] });
   await setPhoneSettings(page, { storage: 'stalled' });
   await app.press('All devices', /^Studio/, /^Editor/, 'New design');
   await capture('loading');
   await setPhoneSettings(page, { storage: 'failing' });
+  await app.waitForText('couldn’t be opened');
   await capture('load-failed');
 });
 
@@ -47,6 +50,19 @@ test('applying', async ({ app, capture, captureTimeout, captureUnavailable }) =>
   await app.waitForText('is on the display');
   await capture('shown');
   await captureUnavailable();
+});
+
+test('replacing', async ({ app, capture }) => {
+  await app.launch();
+  await app.press(/^Editor/, 'Meeting template', 'Apply');
+  await app.waitForText('is on the display');
+  // The new version fits only in place of the previous one.
+  app.display.setStorageTotal(app.display.getState().storageUsed + 4096);
+  await app.press('Background');
+  await app.select('radio', 'Red');
+  await app.press('Apply');
+  await app.waitForText('Replace the previous version?');
+  await capture('replace');
 });
 
 for (const { suffix, nickname, designName } of LONG_NAMES) {

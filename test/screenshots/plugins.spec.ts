@@ -36,7 +36,8 @@ test('every plugin', async ({ app, capture }) => {
 
 test('failures', async ({ app, capture, captureTimeout, captureUnavailable }) => {
   await app.launch();
-  await app.press(/^Plugins/, /^Stock price/);
+  await app.press(/^Plugins/);
+  await app.openSheet(/^Stock price/);
   await capture('sheet-empty');
   await app.type('Symbol', 'ZZZZ');
   await app.press('Show on device');

@@ -29,6 +29,15 @@ async function changeColorScheme(page: Page, colorScheme: 'light' | 'dark'): Pro
   }
 }
 
+/** Playwright scrolls a moving target into view, even in views that a phone never scrolls. */
+function resetClippedViews(page: Page): Promise<void> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('div')]
+      .filter(element => getComputedStyle(element).overflowY === 'hidden')
+      .forEach(element => (element.scrollTop = 0)),
+  );
+}
+
 export const test = browserTest.extend<Fixtures & PhoneOptions>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
@@ -42,6 +51,7 @@ export const test = browserTest.extend<Fixtures & PhoneOptions>({
     provideFixture(async stateName => {
       const directory = path.join(OUTPUT_DIRECTORY, path.basename(file, '.spec.ts'));
       await app.waitForAnimations();
+      await resetClippedViews(page);
       for (const scheme of ['light', 'dark'] as const) {
         await changeColorScheme(page, scheme);
         const fileName = `${stateName}-${project.name}-${scheme}.png`;
