@@ -102,5 +102,4 @@ export const hardwareColors = {
   bezel: '#0B0E13',
   screen: '#05070A',
   onScreen: '#FFFFFF',
-  unlitLed: '#2A313C',
 };

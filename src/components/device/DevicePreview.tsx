@@ -23,7 +23,7 @@ interface DevicePreviewProps {
 }
 
 /** The height of the display relative to its width. */
-export const DEVICE_HEIGHT_RATIO = 1.255;
+const DEVICE_HEIGHT_RATIO = 1.255;
 
 const BEZEL_RATIO = 0.06;
 const CORNER_RATIO = 0.15;
@@ -62,7 +62,7 @@ export function DevicePreview({
         {/* The screen is dimmed twice, which keeps it distinct from the bezel. */}
         {isDimmed && <DimmingOverlay />}
       </ScaledScreen>
-      <View style={styles.chin}>
+      <View style={styles.ledArea}>
         <LedRow steps={steps} brightness={brightness} pitch={width * LED_PITCH_RATIO} />
       </View>
       {isDimmed && <DimmingOverlay borderRadius={borderRadius} />}
@@ -105,5 +105,5 @@ function Bezel({
 
 const styles = StyleSheet.create({
   device: { alignItems: 'center' },
-  chin: { flex: 1, justifyContent: 'center' },
+  ledArea: { flex: 1, justifyContent: 'center' },
 });
