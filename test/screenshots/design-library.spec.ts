@@ -27,8 +27,11 @@ test('loading', async ({ app, capture, page, relay }) => {
   await capture('loading');
   await setPhoneSettings(page, { storage: 'failing' });
   await capture('load-failed');
-  await setPhoneSettings(page, { storage: 'working' });
-  await app.press('Retry');
+});
+
+test('empty', async ({ app, capture }) => {
+  await app.launch();
+  await app.press(/^Editor/);
   await capture('empty');
 });
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, sizes, spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -33,15 +33,17 @@ const TOAST_CONFIG: ToastConfig = {
   error: params => <ToastCard {...params} />,
 };
 
+/** Keeps the title and the Back button visible above a toast. */
+const HEADER_CLEARANCE = 64;
+
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     alignSelf: 'stretch',
-    // Tall enough to cover a two-line header.
-    minHeight: 60,
+    minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -52,7 +54,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.overlay,
-    // A toast covers the header, whose buttons must keep working.
+    // The controls under a toast must keep working.
     pointerEvents: 'none',
   },
   message: { flex: 1, paddingVertical: spacing.md },
