@@ -18,8 +18,8 @@ export interface UploadOptions {
   kind: FileKind;
   base64: string;
   signal: AbortSignal;
-  /** From `createChunkWindow`. Omitted, the upload has a window of its own. */
-  chunkWindow?: Semaphore;
+  /** From `createChunkWindow`. */
+  chunkWindow: Semaphore;
   /** Receives the acknowledged fraction of the file. */
   onProgress(fraction: number): void;
 }
@@ -39,8 +39,7 @@ export async function uploadFile(
   sendCommand: SendCommand,
   options: UploadOptions,
 ): Promise<UploadResult> {
-  const { deviceId, name, kind, base64, signal, onProgress } = options;
-  const chunkWindow = options.chunkWindow ?? createChunkWindow();
+  const { deviceId, name, kind, base64, signal, chunkWindow, onProgress } = options;
   const uploadId = createUuid();
   const sizeBytes = byteLength(base64);
   const chunkCount = Math.ceil(sizeBytes / CHUNK_SIZE_BYTES);

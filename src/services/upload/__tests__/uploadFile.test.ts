@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MAX_CHUNK_BYTES, type CommandPayload } from '../../../contracts/commands';
 import type { CommandResult } from '../../../domain/commandResult';
 import type { SendCommand } from '../../relay/relayClient';
-import { CHUNK_SIZE_BYTES, uploadFile } from '../uploadFile';
+import { CHUNK_SIZE_BYTES, createChunkWindow, uploadFile } from '../uploadFile';
 
 /** Starts an upload whose replies the test supplies, one chunk at a time. */
 async function startUpload(sizeBytes: number) {
@@ -24,6 +24,7 @@ async function startUpload(sizeBytes: number) {
     kind: 'gif',
     base64: content.toString('base64'),
     signal: new AbortController().signal,
+    chunkWindow: createChunkWindow(),
     onProgress: fraction => fractions.push(fraction),
   });
 
